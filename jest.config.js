@@ -22,13 +22,20 @@ function createProject(platform) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/', '<rootDir>/server/'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      '<rootDir>/e2e/',
+      '<rootDir>/server/',
+      '<rootDir>/config/',
+    ],
     modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
   };
 }
 
+const toolingProject = { displayName: 'tooling', roots: ['<rootDir>/config'], transform: {} };
+
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [...['ios', 'android'].map(createProject), toolingProject],
   // A file's first render also transforms React Native, which is slow with a cold cache.
   testTimeout: 120_000,
 };
