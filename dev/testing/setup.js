@@ -26,15 +26,17 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The shipped mock never reports the end of a dismissal, which is when a sheet unmounts.
+// The shipped mock renders a modal in place. The real one uses a portal, which loses context.
 jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  const { createElement } = require('react');
   const shippedMock = require('@gorhom/bottom-sheet/mock');
   class BottomSheetModal extends shippedMock.BottomSheetModal {
-    dismiss() {
-      this.props.onDismiss?.();
+    render() {
+      return createElement(Portal, null, super.render());
     }
   }
-  return { __esModule: true, ...shippedMock, BottomSheetModal };
+  return { ...shippedMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
 });
 
 // FlashList's own jestSetup replaces the list with an export that version 2.0 does not have.

@@ -1,0 +1,8 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/components/ui/useTheme';
+
+export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { colors } = useTheme();
+  return <View style={[{ height: 1, backgroundColor: colors.border }, style]} />;
+}
