@@ -1,0 +1,29 @@
+import { useAccount } from '@/context/AccountContext';
+import { useServerEvent } from '@/hooks/useServerEvent';
+import { queryKeys } from '@/lib/api/queryKeys';
+import {
+  applyListingStatus,
+  refetchListings,
+  removeSellerFromCache,
+} from '@/services/listingCache';
+
+/** Keeps cached listings in step with the server's events. */
+export function useListingSync(): void {
+  const { queryClient } = useAccount();
+
+  useServerEvent('ready', () => refetchListings(queryClient));
+
+  useServerEvent('listing.updated', ({ listingId, status }) => {
+    applyListingStatus(queryClient, listingId, status);
+    void queryClient.invalidateQueries({ queryKey: queryKeys.listing(listingId) });
+  });
+
+  useServerEvent('user.visibility', ({ userId, isVisible }) => {
+    if (isVisible) {
+      refetchListings(queryClient);
+    } else {
+      removeSellerFromCache(queryClient, userId);
+    }
+    void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
+  });
+}

@@ -1,0 +1,18 @@
+/** Observable state outside React. Components read it with `useStore`. */
+export class Store<State> {
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private state: State) {}
+
+  readonly getState = (): State => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  protected setState(state: State): void {
+    this.state = state;
+    this.listeners.forEach((listener) => listener());
+  }
+}

@@ -1,0 +1,138 @@
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
+
+import type { ApiError } from '@/lib/api/ApiError';
+import { type ApiClient, createApiClient } from '@/lib/api/client';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { Schemas } from '@/lib/api/types';
+import { Store } from '@/lib/Store';
+import { ConnectionMonitor } from '@/services/ConnectionMonitor';
+import type { TokenStore } from '@/services/device/types';
+import { LogoutQueue } from '@/services/LogoutQueue';
+import { createQueryClient } from '@/services/queryClient';
+import { AccountStorage } from '@/services/storage/AccountStorage';
+import { createPersistOptions, type PersistOptions } from '@/services/storage/queryPersister';
+
+export const SESSION_KEY = 'session.v1';
+
+interface StoredSession {
+  userId: string;
+  token: string;
+}
+
+/** Everything that belongs to one signed-in session. Nothing in it is shared between accounts. */
+export interface Account extends StoredSession {
+  api: ApiClient;
+  storage: AccountStorage;
+  queryClient: QueryClient;
+  persistOptions: PersistOptions;
+}
+
+export type SignOutReason = 'requested' | 'deleted' | 'expired' | 'suspended';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'signedOut'; reason?: SignOutReason }
+  | { status: 'signedIn'; account: Account };
+
+export class SessionStore extends Store<SessionState> {
+  /** Client for the operations that need no session. */
+  readonly publicApi: ApiClient;
+  readonly connection: ConnectionMonitor;
+  private readonly logoutQueue: LogoutQueue;
+
+  constructor(
+    private readonly tokenStore: TokenStore,
+    private readonly apiUrl: string,
+  ) {
+    super({ status: 'loading' });
+    this.connection = new ConnectionMonitor(apiUrl);
+    this.publicApi = this.createClient();
+    this.logoutQueue = new LogoutQueue(tokenStore, (token) => this.createClient(token));
+  }
+
+  /** Restores the stored session and watches the connection. Returns a function that stops. */
+  start(): () => void {
+    const stopMonitor = this.connection.start();
+    const removeOnlineListener = onlineManager.subscribe((isOnline) => {
+      if (isOnline) {
+        void this.logoutQueue.flush();
+      }
+    });
+    void this.restoreSession();
+    void this.logoutQueue.flush();
+
+    return () => {
+      stopMonitor();
+      removeOnlineListener();
+    };
+  }
+
+  async signIn({ token, user }: Schemas['Session']): Promise<void> {
+    const session: StoredSession = { userId: user.id, token };
+    await this.tokenStore.setItem(SESSION_KEY, JSON.stringify(session));
+    const account = this.createAccount(session);
+    account.queryClient.setQueryData(queryKeys.me, user);
+    this.connection.probeIfOffline();
+    this.setState({ status: 'signedIn', account });
+  }
+
+  /** Erases the account's data from the phone. The server learns of it when it is reachable. */
+  async signOut(account: Account, reason: 'requested' | 'deleted'): Promise<void> {
+    await this.logoutQueue.add(account.token);
+    await account.storage.clear();
+    await this.tokenStore.removeItem(SESSION_KEY);
+    this.setState({ status: 'signedOut', reason });
+    void this.logoutQueue.flush();
+  }
+
+  /** Handles the server's refusal of `token`. The send queue and draft wait for the next sign-in. */
+  async endSession(token: string | undefined, reason: 'expired' | 'suspended'): Promise<void> {
+    const state = this.getState();
+    if (state.status !== 'signedIn' || state.account.token !== token) {
+      return;
+    }
+    this.setState({ status: 'signedOut', reason });
+    await this.tokenStore.removeItem(SESSION_KEY);
+    await state.account.persistOptions.persister.removeClient();
+  }
+
+  /** Applies what an error says about the connection or about the session of `token`. */
+  reportError(error: ApiError, token?: string): void {
+    if (error.code === 'unreachable') {
+      this.connection.reportUnreachable();
+    } else if (error.code === 'unauthorized') {
+      void this.endSession(token, 'expired');
+    } else if (error.code === 'account_suspended') {
+      void this.endSession(token, 'suspended');
+    }
+  }
+
+  private async restoreSession(): Promise<void> {
+    // The keystore cannot decrypt a value that a backup brought from another phone.
+    const json = await this.tokenStore.getItem(SESSION_KEY).catch(() => null);
+    this.setState(
+      json === null
+        ? { status: 'signedOut' }
+        : { status: 'signedIn', account: this.createAccount(JSON.parse(json) as StoredSession) },
+    );
+  }
+
+  private createAccount(session: StoredSession): Account {
+    const storage = new AccountStorage(session.userId);
+    return {
+      ...session,
+      api: this.createClient(session.token),
+      storage,
+      queryClient: createQueryClient(),
+      persistOptions: createPersistOptions(storage),
+    };
+  }
+
+  private createClient(token?: string): ApiClient {
+    return createApiClient({
+      baseUrl: this.apiUrl,
+      token,
+      onError: (error) => this.reportError(error, token),
+    });
+  }
+}

@@ -1,0 +1,59 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Android's AsyncStorage cannot read a large row back. The margin holds the envelope. */
+const MAX_QUERY_BYTES = 950_000;
+const MAX_PAGE_COUNT = 3;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** Keeps the most recently updated queries that fit the size and age limits. */
+export function pruneQueryCache(client: PersistedClient): PersistedClient {
+  const newestFirst = client.clientState.queries
+    .filter((query) => client.timestamp - query.state.dataUpdatedAt < CACHE_MAX_AGE_MS)
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .map(toStoredQuery);
+
+  const encoder = new TextEncoder();
+  const queries: StoredQuery[] = [];
+  let remainingBytes = MAX_QUERY_BYTES;
+  for (const query of newestFirst) {
+    const byteCount = encoder.encode(JSON.stringify(query)).length + 1;
+    if (byteCount <= remainingBytes) {
+      queries.push(query);
+      remainingBytes -= byteCount;
+    }
+  }
+  return { ...client, clientState: { ...client.clientState, queries } };
+}
+
+/** A restored query shows its data without the last error, and refetches when it can. */
+function toStoredQuery(query: StoredQuery): StoredQuery {
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: keepFirstPages(query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function keepFirstPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
