@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/components/ui/useTheme';
 import { type Theme, themes } from '@/constants/theme';
@@ -7,7 +7,10 @@ import { type Theme, themes } from '@/constants/theme';
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const styleSheets = { light: createStyles(themes.light), dark: createStyles(themes.dark) };
+  const styleSheets = {
+    light: StyleSheet.create(createStyles(themes.light)),
+    dark: StyleSheet.create(createStyles(themes.dark)),
+  };
 
   return function useStyles() {
     return styleSheets[useTheme().scheme];
