@@ -38,7 +38,6 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 type AppParamList = RootParamList;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
     interface RootParamList extends AppParamList {}

@@ -1,4 +1,4 @@
-const { configure } = require('@testing-library/react-native');
+const { act, configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -55,3 +55,13 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  openURL: jest.fn(async () => true),
+}));
+
+// TanStack Query notifies components from a timer, which is outside the test's `act` scope.
+require('@tanstack/react-query').notifyManager.setNotifyFunction(act);

@@ -1,0 +1,29 @@
+import { ConversationScreen } from '@/app/chat/ConversationScreen';
+import { ListingScreen } from '@/app/listing/ListingScreen';
+import { NavigationRoot, RootStack } from '@/app/navigation/NavigationRoot';
+import { TabNavigator } from '@/app/navigation/TabNavigator';
+import { useContentTarget } from '@/app/navigation/useContentTarget';
+import { AccountProvider } from '@/context/AccountContext';
+import { SocketProvider } from '@/context/SocketContext';
+import { useListingSync } from '@/hooks/useListingSync';
+import type { Account } from '@/services/SessionStore';
+
+export function SignedInApp({ account }: { account: Account }) {
+  return (
+    <AccountProvider account={account}>
+      <SocketProvider>
+        <NavigationRoot effects={<SignedInEffects />}>
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
+          <RootStack.Screen name="Listing" component={ListingScreen} />
+          <RootStack.Screen name="Conversation" component={ConversationScreen} />
+        </NavigationRoot>
+      </SocketProvider>
+    </AccountProvider>
+  );
+}
+
+function SignedInEffects() {
+  useListingSync();
+  useContentTarget();
+  return null;
+}
