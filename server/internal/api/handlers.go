@@ -1,0 +1,30 @@
+// Package api is the HTTP layer. A handler decodes, calls one feature method and encodes.
+package api
+
+import (
+	"database/sql"
+	"log/slog"
+
+	"github.com/prometheus/client_golang/prometheus"
+
+	"dogear/server/internal/account"
+	"dogear/server/internal/config"
+)
+
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
+
+// Dependencies is what the handlers call.
+type Dependencies struct {
+	Config  config.Config
+	Logger  *slog.Logger
+	Metrics prometheus.Registerer
+	Pool    *sql.DB
+
+	Sessions *account.Sessions
+}
+
+// handlers implements the operations of openapi.yaml, in one file per feature.
+type handlers struct {
+	StrictServerInterface
+	Dependencies
+}
