@@ -3,7 +3,9 @@ import { ListingScreen } from '@/app/listing/ListingScreen';
 import { NavigationRoot, RootStack } from '@/app/navigation/NavigationRoot';
 import { TabNavigator } from '@/app/navigation/TabNavigator';
 import { useContentTarget } from '@/app/navigation/useContentTarget';
+import { NotificationEffects } from '@/app/notifications/NotificationEffects';
 import { AccountProvider } from '@/context/AccountContext';
+import { NotificationProvider } from '@/context/NotificationContext';
 import { SocketProvider } from '@/context/SocketContext';
 import { useListingSync } from '@/hooks/useListingSync';
 import type { Account } from '@/services/SessionStore';
@@ -12,11 +14,13 @@ export function SignedInApp({ account }: { account: Account }) {
   return (
     <AccountProvider account={account}>
       <SocketProvider>
-        <NavigationRoot effects={<SignedInEffects />}>
-          <RootStack.Screen name="Tabs" component={TabNavigator} />
-          <RootStack.Screen name="Listing" component={ListingScreen} />
-          <RootStack.Screen name="Conversation" component={ConversationScreen} />
-        </NavigationRoot>
+        <NotificationProvider>
+          <NavigationRoot effects={<SignedInEffects />}>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            <RootStack.Screen name="Listing" component={ListingScreen} />
+            <RootStack.Screen name="Conversation" component={ConversationScreen} />
+          </NavigationRoot>
+        </NotificationProvider>
       </SocketProvider>
     </AccountProvider>
   );
@@ -25,5 +29,5 @@ export function SignedInApp({ account }: { account: Account }) {
 function SignedInEffects() {
   useListingSync();
   useContentTarget();
-  return null;
+  return <NotificationEffects />;
 }

@@ -21,6 +21,8 @@ interface StoredSession {
 
 /** Everything that belongs to one signed-in session. Nothing in it is shared between accounts. */
 export interface Account extends StoredSession {
+  /** True when the session was read from the token store at launch, false after a sign-in. */
+  isRestored: boolean;
   api: ApiClient;
   storage: AccountStorage;
   queryClient: QueryClient;
@@ -70,7 +72,7 @@ export class SessionStore extends Store<SessionState> {
   async signIn({ token, user }: Schemas['Session']): Promise<void> {
     const session: StoredSession = { userId: user.id, token };
     await this.tokenStore.setItem(SESSION_KEY, JSON.stringify(session));
-    const account = this.createAccount(session);
+    const account = this.createAccount(session, { isRestored: false });
     account.queryClient.setQueryData(queryKeys.me, user);
     this.connection.probeIfOffline();
     this.setState({ status: 'signedIn', account });
@@ -110,17 +112,19 @@ export class SessionStore extends Store<SessionState> {
   private async restoreSession(): Promise<void> {
     // The keystore cannot decrypt a value that a backup brought from another phone.
     const json = await this.tokenStore.getItem(SESSION_KEY).catch(() => null);
-    this.setState(
-      json === null
-        ? { status: 'signedOut' }
-        : { status: 'signedIn', account: this.createAccount(JSON.parse(json) as StoredSession) },
-    );
+    if (json === null) {
+      this.setState({ status: 'signedOut' });
+      return;
+    }
+    const account = this.createAccount(JSON.parse(json) as StoredSession, { isRestored: true });
+    this.setState({ status: 'signedIn', account });
   }
 
-  private createAccount(session: StoredSession): Account {
+  private createAccount(session: StoredSession, { isRestored }: { isRestored: boolean }): Account {
     const storage = new AccountStorage(session.userId);
     return {
       ...session,
+      isRestored,
       api: this.createClient(session.token),
       storage,
       queryClient: createQueryClient(),
