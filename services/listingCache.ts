@@ -68,6 +68,13 @@ export function applyListingStatus(
   }
 }
 
+/** Removes a listing that the server no longer shows. Its query keeps any fetch in progress. */
+export function evictListing(queryClient: QueryClient, listingId: string): void {
+  applyListingStatus(queryClient, listingId, 'removed');
+  const query = queryClient.getQueryCache().find({ queryKey: queryKeys.listing(listingId) });
+  query?.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
+}
+
 /** Removes a blocked user's listings and profile from memory, and so from the device cache. */
 export function removeSellerFromCache(queryClient: QueryClient, sellerId: string): void {
   transformListings(queryClient, (listings) =>

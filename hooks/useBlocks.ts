@@ -1,0 +1,48 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+import { useAccount } from '@/context/AccountContext';
+import { readBody } from '@/lib/api/client';
+import { CURSOR_PAGINATION, flattenPages, mapPageItems, type Pages } from '@/lib/api/pagination';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { Block } from '@/lib/api/types';
+import { refetchListings, removeSellerFromCache } from '@/services/listingCache';
+import { updateQueries } from '@/services/updateQueries';
+
+export function useBlocks() {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: queryKeys.blocks,
+    queryFn: ({ pageParam }) =>
+      readBody(api.GET('/blocks', { params: { query: { cursor: pageParam } } })),
+    select: flattenPages<Block>,
+  });
+}
+
+/** Updates the caches itself, because the socket may be down when the block succeeds. */
+export function useBlockUser() {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (userId: string) => api.POST('/blocks', { body: { userId } }),
+    onSuccess: (_, userId) => {
+      removeSellerFromCache(queryClient, userId);
+      void queryClient.invalidateQueries({ queryKey: queryKeys.chat });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
+    },
+  });
+}
+
+export function useUnblockUser() {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (userId: string) =>
+      api.DELETE('/blocks/{userId}', { params: { path: { userId } } }),
+    onSuccess: (_, userId) => {
+      updateQueries<Pages<Block>>(queryClient, queryKeys.blocks, (data) =>
+        mapPageItems(data, (blocks) => blocks.filter((block) => block.blockedId !== userId)),
+      );
+      refetchListings(queryClient);
+      void queryClient.invalidateQueries({ queryKey: queryKeys.chat });
+    },
+  });
+}
