@@ -6,6 +6,7 @@ import { useContentTarget } from '@/app/navigation/useContentTarget';
 import { NotificationEffects } from '@/app/notifications/NotificationEffects';
 import { AccountProvider } from '@/context/AccountContext';
 import { NotificationProvider } from '@/context/NotificationContext';
+import { ChatProvider } from '@/context/ChatContext';
 import { SocketProvider } from '@/context/SocketContext';
 import { useListingSync } from '@/hooks/useListingSync';
 import type { Account } from '@/services/SessionStore';
@@ -14,13 +15,15 @@ export function SignedInApp({ account }: { account: Account }) {
   return (
     <AccountProvider account={account}>
       <SocketProvider>
-        <NotificationProvider>
-          <NavigationRoot effects={<SignedInEffects />}>
-            <RootStack.Screen name="Tabs" component={TabNavigator} />
-            <RootStack.Screen name="Listing" component={ListingScreen} />
-            <RootStack.Screen name="Conversation" component={ConversationScreen} />
-          </NavigationRoot>
-        </NotificationProvider>
+        <ChatProvider>
+          <NotificationProvider>
+            <NavigationRoot effects={<SignedInEffects />}>
+              <RootStack.Screen name="Tabs" component={TabNavigator} />
+              <RootStack.Screen name="Listing" component={ListingScreen} />
+              <RootStack.Screen name="Conversation" component={ConversationScreen} />
+            </NavigationRoot>
+          </NotificationProvider>
+        </ChatProvider>
       </SocketProvider>
     </AccountProvider>
   );

@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const STORAGE_KEYS = [
   'queryCache.v1',
   'sendQueue.v1',
+  'composerDrafts.v1',
   'draft.v1',
   'recentSearches.v1',
   'notificationPrompt.v1',
