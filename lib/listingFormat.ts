@@ -35,3 +35,15 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function isOpenStatus(status: ListingStatus): boolean {
   return status === 'active' || status === 'reserved';
 }
+
+/** Sellers type "8", "8th" or "8th edition", which all become "8th ed."; other text is kept. */
+export function formatEdition(edition: string): string {
+  const match = /^(\d{1,2})(?:st|nd|rd|th|e)?(?: ed\.?| edition)?$/i.exec(edition.trim());
+  if (match === null) {
+    return edition;
+  }
+  const number = Number(match[1]);
+  const isTeen = number >= 11 && number <= 13;
+  const suffix = isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][number % 10] ?? 'th');
+  return `${number}${suffix} ed.`;
+}
