@@ -1,13 +1,13 @@
-import Constants from 'expo-constants';
+/* eslint-disable @typescript-eslint/no-require-imports -- Each module loads only on its platform. */
+import { Platform } from 'react-native';
 
-import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { Services } from '@/services/device/types';
 
-import { createDevConfig } from './createDevConfig';
-import { startFakePushClient } from './fakes/startFakePushClient';
-
-/** Expo Go has every native module that the app needs except remote notifications. */
 export function createDevServices(): Services {
-  const config = createDevConfig(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  return createDeviceServices(config, startFakePushClient(config.apiUrl));
+  if (Platform.OS === 'web') {
+    const browser: typeof import('./createBrowserServices') = require('./createBrowserServices');
+    return browser.createBrowserServices();
+  }
+  const expoGo: typeof import('./createExpoGoServices') = require('./createExpoGoServices');
+  return expoGo.createExpoGoServices();
 }

@@ -12,7 +12,7 @@ import { photoPicker } from './fakes/browser/photoPicker';
 import { tokenStore } from './fakes/browser/tokenStore';
 import { startFakePushClient } from './fakes/startFakePushClient';
 
-export function createDevServices(): Services {
+export function createBrowserServices(): Services {
   const config = createDevConfig(window.location.href);
   const pushClient = startFakePushClient(config.apiUrl);
   // For end-to-end tests: `fireNotificationTap({ conversationId })`.
