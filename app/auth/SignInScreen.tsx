@@ -1,10 +1,73 @@
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
-export function SignInScreen() {
+import { AuthFormLayout } from '@/app/auth/AuthFormLayout';
+import { EmailField } from '@/app/auth/EmailField';
+import { ResendButton } from '@/app/auth/ResendButton';
+import { SignInNotice } from '@/app/auth/SignInNotice';
+import { useAuthForm } from '@/app/auth/useAuthForm';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { InlineAction } from '@/components/ui/InlineAction';
+import { Notice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useSignIn } from '@/hooks/useAuthRequests';
+import { hasErrorCode } from '@/lib/api/ApiError';
+import { getErrorMessage } from '@/lib/api/errorMessages';
+import { createSignInSchema } from '@/lib/validation/account';
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+  const { universityDomain } = useServices().config;
+  const signIn = useSignIn();
+  const passwordRef = useRef<TextInput>(null);
+  const form = useAuthForm({
+    initialValues: { email: route.params?.email ?? '', password: '' },
+    schema: createSignInSchema(universityDomain),
+    onSubmit: signIn.mutateAsync,
+  });
+  const { error, fieldErrors } = form;
+  const { email } = form.formik.values;
+  const isWrongPassword = hasErrorCode(error, 'invalid_credentials');
+  const isUnactivated = hasErrorCode(error, 'account_not_activated');
+  const isSuspended = hasErrorCode(error, 'account_suspended');
+
   return (
-    <Screen>
-      <Text role="heading">SignIn</Text>
-    </Screen>
+    <AuthFormLayout
+      form={form}
+      title="Welcome back"
+      subtitle="Sign in with your university e-mail."
+      submitLabel="Sign in"
+      isErrorHandled={isWrongPassword || isUnactivated || isSuspended}
+    >
+      <SignInNotice completedStep={route.params?.completedStep} isSuspended={isSuspended} />
+      <EmailField error={fieldErrors.email} onSubmitEditing={() => passwordRef.current?.focus()} />
+      <FormTextField
+        ref={passwordRef}
+        name="password"
+        label="Password"
+        icon="lock-closed-outline"
+        isPassword
+        error={isWrongPassword ? getErrorMessage(error) : fieldErrors.password}
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <InlineAction
+        label="Forgot password?"
+        style={styles.forgotPassword}
+        onPress={() => navigation.navigate('ForgotPassword', { email })}
+      />
+      {isUnactivated && (
+        <>
+          <Notice tone="error" icon="mail-unread" message={getErrorMessage(error)} />
+          <ResendButton request={{ email, purpose: 'activation' }} />
+        </>
+      )}
+    </AuthFormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});

@@ -9,10 +9,12 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type CompletedAuthStep = 'activation' | 'passwordReset';
+
 export type RootParamList = {
   Welcome: undefined;
   SignUp: undefined;
-  SignIn: { email?: string } | undefined;
+  SignIn: { email?: string; completedStep?: CompletedAuthStep } | undefined;
   ForgotPassword: { email?: string } | undefined;
   CheckInbox: { email: string; purpose: 'activation' | 'passwordReset' };
   Activate: { token: string };

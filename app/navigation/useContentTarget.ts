@@ -36,7 +36,8 @@ export function useContentTarget(): void {
     }
 
     const error: unknown = await loadConversation(target.conversationId).catch((cause) => cause);
-    if (hasErrorCode(error, 'unauthorized') || targetStore.getState().content !== target) {
+    const isSessionEnded = hasErrorCode(error, 'unauthorized', 'account_suspended');
+    if (isSessionEnded || targetStore.getState().content !== target) {
       return;
     }
     targetStore.clearContent();

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/ui/BottomBar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconName } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
+interface AuthStatusLayoutProps {
+  icon: IconName;
+  title: string;
+  message: ReactNode;
+  /** The screen's actions. */
+  children?: ReactNode;
+}
+
+export function AuthStatusLayout({ children, ...status }: AuthStatusLayoutProps) {
+  const navigation = useNavigation();
+  useAnnouncement(status.title);
+
+  return (
+    <Screen>
+      <ScreenHeader onBack={navigation.goBack} />
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <EmptyState {...status} />
+        <BottomBar hasDivider={false}>{children}</BottomBar>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
