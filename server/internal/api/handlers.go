@@ -21,6 +21,7 @@ type Dependencies struct {
 	Pool    *sql.DB
 
 	Sessions *account.Sessions
+	Accounts *account.Service
 }
 
 // handlers implements the operations of openapi.yaml, in one file per feature.

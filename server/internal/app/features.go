@@ -21,6 +21,7 @@ func (a *App) wireFeatures() (api.Dependencies, error) {
 	}
 	for _, wire := range []func(*api.Dependencies) error{
 		a.wireRateLimits,
+		a.wireAccounts,
 	} {
 		if err := wire(&dependencies); err != nil {
 			return api.Dependencies{}, err
