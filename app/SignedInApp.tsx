@@ -1,12 +1,15 @@
 import { ConversationScreen } from '@/app/chat/ConversationScreen';
 import { ListingScreen } from '@/app/listing/ListingScreen';
+import { MyListingsScreen } from '@/app/listing/MyListingsScreen';
 import { NavigationRoot, RootStack } from '@/app/navigation/NavigationRoot';
 import { TabNavigator } from '@/app/navigation/TabNavigator';
 import { useContentTarget } from '@/app/navigation/useContentTarget';
 import { NotificationEffects } from '@/app/notifications/NotificationEffects';
+import { BlockedUsersScreen } from '@/app/profile/BlockedUsersScreen';
+import { DeleteAccountScreen } from '@/app/profile/DeleteAccountScreen';
 import { AccountProvider } from '@/context/AccountContext';
-import { NotificationProvider } from '@/context/NotificationContext';
 import { ChatProvider } from '@/context/ChatContext';
+import { NotificationProvider } from '@/context/NotificationContext';
 import { SocketProvider } from '@/context/SocketContext';
 import { useListingSync } from '@/hooks/useListingSync';
 import type { Account } from '@/services/SessionStore';
@@ -20,6 +23,9 @@ export function SignedInApp({ account }: { account: Account }) {
             <NavigationRoot effects={<SignedInEffects />}>
               <RootStack.Screen name="Tabs" component={TabNavigator} />
               <RootStack.Screen name="Listing" component={ListingScreen} />
+              <RootStack.Screen name="MyListings" component={MyListingsScreen} />
+              <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+              <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
               <RootStack.Screen name="Conversation" component={ConversationScreen} />
             </NavigationRoot>
           </NotificationProvider>

@@ -31,7 +31,8 @@ export function useListing(id: string) {
   return useQuery({
     queryKey: queryKeys.listing(id),
     queryFn: fetchListing,
-    placeholderData: () => findCachedListing(queryClient, id),
+    initialData: () => findCachedListing(queryClient, id),
+    initialDataUpdatedAt: 0,
     // The socket reports status changes, but not edits such as a new price.
     staleTime: 0,
   });

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { formatCount } from '@/lib/listingFormat';
 
@@ -37,4 +38,9 @@ export function formatTimeAgo(timestamp: string, nowMs = Date.now()): string {
 /** "Joined Aug 2025". */
 export function formatJoinDate(timestamp: string): string {
   return `Joined ${format(timestamp, 'MMM yyyy')}`;
+}
+
+/** "8 Jan", or "8 Jan 2025" in another year. */
+export function formatShortDate(timestamp: string, nowMs = Date.now()): string {
+  return format(timestamp, isSameYear(timestamp, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }

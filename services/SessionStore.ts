@@ -41,6 +41,7 @@ export class SessionStore extends Store<SessionState> {
   readonly publicApi: ApiClient;
   readonly connection: ConnectionMonitor;
   private readonly logoutQueue: LogoutQueue;
+  private deferringOperation?: Promise<unknown>;
 
   constructor(
     private readonly tokenStore: TokenStore,
@@ -87,8 +88,16 @@ export class SessionStore extends Store<SessionState> {
     void this.logoutQueue.flush();
   }
 
+  /** Delays `endSession` until `operation` settles, for an operation that ends the session itself. */
+  async deferSessionEnd(operation: () => Promise<void>): Promise<void> {
+    const result = operation();
+    this.deferringOperation = Promise.allSettled([result]);
+    await result;
+  }
+
   /** Handles the server's refusal of `token`. The send queue and draft wait for the next sign-in. */
   async endSession(token: string | undefined, reason: 'expired' | 'suspended'): Promise<void> {
+    await this.deferringOperation;
     const state = this.getState();
     if (state.status !== 'signedIn' || state.account.token !== token) {
       return;

@@ -80,10 +80,14 @@ export function removeSellerFromCache(queryClient: QueryClient, sellerId: string
   transformListings(queryClient, (listings) =>
     listings.filter((listing) => listing.sellerId !== sellerId),
   );
-  void queryClient.resetQueries({
-    queryKey: queryKeys.listingDetails,
-    predicate: (query) => (query.state.data as Listing | undefined)?.sellerId === sellerId,
-  });
+  // `resetQueries` would restore the listing from the query's `initialData`.
+  const details = queryClient.getQueriesData<Listing>({ queryKey: queryKeys.listingDetails });
+  for (const [queryKey, listing] of details) {
+    if (listing?.sellerId === sellerId) {
+      evictListing(queryClient, listing.id);
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  }
   void queryClient.resetQueries({ queryKey: queryKeys.seller(sellerId) });
   void queryClient.invalidateQueries({ queryKey: queryKeys.courseBookLists });
 }

@@ -1,10 +1,62 @@
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { ScrollView, StyleSheet } from 'react-native';
 
-export function ListingScreen() {
+import { ListingDetail } from '@/app/listing/ListingDetail';
+import { ListingSkeleton } from '@/app/listing/ListingSkeleton';
+import { useOwnerActions } from '@/app/listing/useOwnerActions';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { QueryFallback } from '@/components/QueryFallback';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useListing } from '@/hooks/useListing';
+import { hasErrorCode } from '@/lib/api/ApiError';
+
+export function ListingScreen({ navigation, route }: ScreenProps<'Listing'>) {
+  const { listingId, isJustPublished = false } = route.params;
+  const query = useListing(listingId);
+  const ownerActions = useOwnerActions({ onDeleted: navigation.goBack });
+  const listing = query.data;
+  const isUnavailable =
+    listing?.status === 'removed' || hasErrorCode(query.error, 'not_found', 'malformed_request');
+
+  if (listing && !isUnavailable) {
+    return (
+      <>
+        <ListingDetail
+          key={listing.id}
+          listing={listing}
+          ownerActions={ownerActions}
+          isJustPublished={isJustPublished}
+        />
+        <ConfirmDialog {...ownerActions.confirmDialogProps} />
+      </>
+    );
+  }
+  if (!isUnavailable && query.isLoading && !query.isPaused) {
+    return <ListingSkeleton />;
+  }
+
   return (
     <Screen>
-      <Text role="heading">Listing</Text>
+      <ScreenHeader onBack={navigation.goBack} />
+      <ScrollView contentContainerStyle={styles.state}>
+        {isUnavailable ? (
+          <EmptyState
+            icon="book-outline"
+            title="No longer available"
+            message="This listing is gone, but someone else may be selling the same book."
+            action={{
+              label: 'Browse books',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Browse' }),
+            }}
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={null} />
+        )}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ state: { flexGrow: 1 } });

@@ -1,0 +1,60 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { MyListingList } from '@/app/listing/MyListingList';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryFallback } from '@/components/QueryFallback';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { radii, spacing } from '@/constants/theme';
+import { useMyListings } from '@/hooks/useMyListings';
+
+export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
+  const query = useMyListings();
+
+  return (
+    <Screen>
+      <ScreenHeader title="My listings" onBack={navigation.goBack} />
+      {query.data && <OfflineBanner />}
+      {query.data?.listings.length ? (
+        <MyListingList query={query} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.state}>
+          {query.data ? (
+            <EmptyState
+              icon="albums-outline"
+              title="Nothing listed yet"
+              message="Done with a textbook? Listing it takes under a minute."
+              action={{
+                label: 'Sell a book',
+                icon: 'add',
+                onPress: () => navigation.popTo('Tabs', { screen: 'Sell' }),
+              }}
+            />
+          ) : (
+            <QueryFallback query={query} skeleton={<MyListingsSkeleton />} />
+          )}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+function MyListingsSkeleton() {
+  return (
+    <SkeletonGroup label="Loading your listings" style={styles.skeleton}>
+      <Skeleton width={80} height={21} />
+      {[0, 1, 2, 3].map((index) => (
+        <Skeleton key={index} height={92} radius={radii.card} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1 },
+  skeleton: { gap: 10, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+});
