@@ -32,8 +32,10 @@ func runCommand(arguments []string) error {
 	switch {
 	case len(arguments) == 0 || arguments[0] == "serve":
 		return serve(ctx)
+	case len(arguments) == 2 && arguments[0] == "import-catalog":
+		return importCatalog(ctx, arguments[1])
 	default:
-		return fmt.Errorf("unknown command %q; usage: server [serve]", arguments[0])
+		return fmt.Errorf("invalid arguments %q; usage: server [serve | import-catalog FILE.csv]", arguments)
 	}
 }
 
