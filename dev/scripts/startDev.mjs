@@ -47,7 +47,9 @@ function stopChildren(exitCode) {
 }
 
 function isServerReady() {
-  return fetch(`http://${apiHost}:${apiPort}/readyz`, { signal: AbortSignal.timeout(2000) }).then(
+  return fetch(`http://${apiHost}:${apiPort}/dev/ready`, {
+    signal: AbortSignal.timeout(2000),
+  }).then(
     (response) => response.ok,
     () => false,
   );
