@@ -14,6 +14,7 @@ import (
 
 var (
 	scientificNotation = regexp.MustCompile(`(?i)^[0-9][.,]?[0-9]*e\+?[0-9]+$`)
+	formattedNumber    = regexp.MustCompile(`^[0-9]+([.,][0-9]+)+$`)
 	shortenedISBN10    = regexp.MustCompile(`(?i)^[0-9]{6,8}[0-9x]$`)
 
 	requiredValues = map[string]bool{
@@ -76,6 +77,8 @@ func parseISBN(cell string) (string, error) {
 		return "", errors.New("isbn is empty")
 	case scientificNotation.MatchString(cell):
 		return "", fmt.Errorf("a spreadsheet rounded isbn %.40q; format the column as text and enter it again", cell)
+	case formattedNumber.MatchString(cell):
+		return "", fmt.Errorf("isbn %.40q is formatted as a number; format the column as text", cell)
 	case shortenedISBN10.MatchString(cell):
 		return "", fmt.Errorf("isbn %q is too short; if a spreadsheet dropped leading zeros, format the column as text", cell)
 	default:

@@ -65,6 +65,7 @@ func TestParseReadsOptionalColumns(t *testing.T) {
 func TestParseReportsAnUnusableRowWithLineAndCause(t *testing.T) {
 	for row, expectedCause := range map[string]string{
 		"MAT 265,9.78013E+12,Calculus":         `a spreadsheet rounded isbn "9.78013E+12"`,
+		"MAT 265,9780134042282.0,Calculus":     "formatted as a number",
 		"MAT 265,321982384,Calculus":           "leading zeros",
 		"MAT 265,9780134042283,Calculus":       "check digit",
 		"MAT 265,,Calculus":                    "isbn is empty",
