@@ -7,6 +7,8 @@ import { useContentTarget } from '@/app/navigation/useContentTarget';
 import { NotificationEffects } from '@/app/notifications/NotificationEffects';
 import { BlockedUsersScreen } from '@/app/profile/BlockedUsersScreen';
 import { DeleteAccountScreen } from '@/app/profile/DeleteAccountScreen';
+import { EditListingScreen } from '@/app/sell/EditListingScreen';
+import { usePhotoRecovery } from '@/app/sell/usePhotoRecovery';
 import { AccountProvider } from '@/context/AccountContext';
 import { ChatProvider } from '@/context/ChatContext';
 import { NotificationProvider } from '@/context/NotificationContext';
@@ -23,6 +25,7 @@ export function SignedInApp({ account }: { account: Account }) {
             <NavigationRoot effects={<SignedInEffects />}>
               <RootStack.Screen name="Tabs" component={TabNavigator} />
               <RootStack.Screen name="Listing" component={ListingScreen} />
+              <RootStack.Screen name="EditListing" component={EditListingScreen} />
               <RootStack.Screen name="MyListings" component={MyListingsScreen} />
               <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
               <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -38,5 +41,6 @@ export function SignedInApp({ account }: { account: Account }) {
 function SignedInEffects() {
   useListingSync();
   useContentTarget();
+  usePhotoRecovery();
   return <NotificationEffects />;
 }

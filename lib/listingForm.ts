@@ -66,3 +66,7 @@ export function isFormEmpty({ autofill, ...inputValues }: ListingFormValues): bo
 export function getPhotoFileNames(photos: FormPhoto[]): string[] {
   return photos.flatMap((photo) => ('fileName' in photo ? [photo.fileName] : []));
 }
+
+export function getPhotoId(photo: FormPhoto): string {
+  return 'key' in photo ? photo.key : photo.fileName;
+}

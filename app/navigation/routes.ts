@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   /** `course` selects that course's filter. */
   Browse: { course?: string } | undefined;
-  Sell: undefined;
+  /** `recoveredPhotoUris` were picked before Android killed the app. */
+  Sell: { recoveredPhotoUris?: string[] } | undefined;
   Messages: undefined;
   Profile: undefined;
 };

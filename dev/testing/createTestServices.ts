@@ -21,6 +21,8 @@ export interface TestDeviceState {
   promptAnswer: 'granted' | 'denied';
   /** What the photo picker returns; an empty list cancels it. */
   pickedPhotoUris: string[];
+  /** Photos picked before Android killed the app. */
+  pendingPhotoUris: string[];
   /** Source URI of each imported photo, by file name. */
   photos: Map<string, string>;
   tokens: Map<string, string>;
@@ -37,6 +39,7 @@ export function createTestServices() {
     permissions: { camera: 'granted', library: 'granted', notifications: 'granted' },
     promptAnswer: 'granted',
     pickedPhotoUris: ['file:///picker/photo.jpg'],
+    pendingPhotoUris: [],
     photos: new Map(),
     tokens: new Map(),
     pushDevice: { deviceToken: 'test-device-token', platform: 'ios' },
@@ -88,6 +91,7 @@ export function createTestServices() {
         const uris = state.pickedPhotoUris.slice(0, maxCount);
         return uris.length > 0 ? { status: 'picked', uris } : { status: 'cancelled' };
       },
+      takePendingPhotos: async () => state.pendingPhotoUris.splice(0),
     },
     photoFiles: createTestPhotoFiles(state.photos),
     barcodeScanner: { requestPermission: () => requestPermission('camera'), Camera: camera.Probe },

@@ -56,6 +56,9 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+// The preset's mock returns undefined.
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getInitialURL: jest.fn(async () => null),

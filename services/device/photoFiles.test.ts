@@ -1,12 +1,13 @@
 import { File, Paths, UploadType } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import { createPhotoFiles } from './photoFiles';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 let openContextCount;
@@ -51,6 +52,16 @@ describe('importing', () => {
 
     expect(uri).toContain(Paths.document.uri);
     expect(await new File(uri).text()).toBe('jpeg 1600x1200');
+  });
+
+  test('keeps a PNG as a PNG on Android only, where a JPEG would turn transparency black', async () => {
+    const photoFiles = createPhotoFiles();
+
+    const uri = photoFiles.getPhotoUri(await photoFiles.importPhoto('file:///cache/a.png'));
+
+    expect(await new File(uri).text()).toBe(
+      Platform.select({ ios: 'jpeg 1600x1200', android: 'png 1600x1200' }),
+    );
   });
 
   test('decodes one photo at a time', async () => {

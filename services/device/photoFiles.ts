@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import { fitPhotoSize, JPEG_QUALITY } from './photoSize';
 import type { PhotoFiles, UploadRequest, UploadResponse } from './types';
@@ -12,8 +13,17 @@ function getPhotoFile(fileName: string): File {
   return new File(Paths.document, DIRECTORY_NAME, fileName);
 }
 
+/**
+ * Android's JPEG encoder turns transparency black. A photo that may have some stays a PNG, which
+ * the server flattens on white. The picker names its copy after the MIME type.
+ */
+function getSaveFormat(uri: string): SaveFormat {
+  const needsAlpha = Platform.OS === 'android' && /\.(png|webp|gif)$/i.test(uri);
+  return needsAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
+}
+
 /** Decodes any format that the system reads, HEIC included, and applies its EXIF orientation. */
-async function convertToJpeg(uri: string): Promise<File> {
+async function convertPhoto(uri: string, format: SaveFormat): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
   const nativeObjects: { release(): void }[] = [context];
   try {
@@ -21,7 +31,7 @@ async function convertToJpeg(uri: string): Promise<File> {
     nativeObjects.push(original);
     const resized = await context.resize(fitPhotoSize(original)).renderAsync();
     nativeObjects.push(resized);
-    const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const result = await resized.saveAsync({ format, compress: JPEG_QUALITY });
     return new File(result.uri);
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
@@ -29,10 +39,11 @@ async function convertToJpeg(uri: string): Promise<File> {
 }
 
 async function storePhoto(uri: string): Promise<string> {
-  const jpeg = await convertToJpeg(uri);
-  const fileName = `${randomUUID()}.jpg`;
+  const format = getSaveFormat(uri);
+  const file = await convertPhoto(uri, format);
+  const fileName = `${randomUUID()}.${format === SaveFormat.PNG ? 'png' : 'jpg'}`;
   new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
-  await jpeg.move(getPhotoFile(fileName));
+  await file.move(getPhotoFile(fileName));
   return fileName;
 }
 
@@ -44,7 +55,7 @@ async function uploadPhoto(fileName: string, request: UploadRequest): Promise<Up
     const { status, body } = await getPhotoFile(fileName).upload(request.url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
-      mimeType: 'image/jpeg',
+      mimeType: fileName.endsWith('.png') ? 'image/png' : 'image/jpeg',
       headers: request.headers,
       // The default iOS background session waits for connectivity instead of failing.
       sessionType: 'foreground',

@@ -6,6 +6,7 @@ import { photoPicker } from './photoPicker';
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -61,4 +62,14 @@ test('reports a cancelled picker', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photoPicker.pickPhotos('library', 4)).toEqual({ status: 'cancelled' });
+});
+
+test.each([
+  ['a pending photo', PICKER_RESULT, PICKED.uris],
+  ['no photo without a pending result', null, []],
+  ['no photo for a pending error', { code: 'ERR_FAILED', message: 'Failed' }, []],
+])('returns %s', async (_, pendingResult, expectedUris) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(pendingResult);
+
+  expect(await photoPicker.takePendingPhotos()).toEqual(expectedUris);
 });

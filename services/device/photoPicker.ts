@@ -29,4 +29,9 @@ export const photoPicker: PhotoPicker = {
     if (result.canceled) return { status: 'cancelled' };
     return { status: 'picked', uris: result.assets.map((asset) => asset.uri) };
   },
+  async takePendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    const assets = result !== null && 'assets' in result ? result.assets : null;
+    return assets?.map((asset) => asset.uri) ?? [];
+  },
 };

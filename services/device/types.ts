@@ -48,6 +48,8 @@ export type PhotoPickResult =
 
 export interface PhotoPicker {
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+  /** Returns, once, the URIs of a pick during which Android killed the app. */
+  takePendingPhotos(): Promise<string[]>;
 }
 
 export interface UploadRequest {
@@ -64,7 +66,7 @@ export interface UploadResponse {
 
 /** Draft photos, addressed by relative file name because iOS container paths change. */
 export interface PhotoFiles {
-  /** Stores a JPEG copy of `uri`, at most 1600 px on its longer side, and returns its file name. */
+  /** Stores a copy of `uri`, at most 1600 px on its longer side, and returns its file name. */
   importPhoto(uri: string): Promise<string>;
   getPhotoUri(fileName: string): string;
   deletePhoto(fileName: string): Promise<void>;

@@ -9,6 +9,7 @@ const STORAGE_KEYS = [
   'sendQueue.v1',
   'composerDrafts.v1',
   'draft.v1',
+  'editPhotos.v1',
   'recentSearches.v1',
   'notificationPrompt.v1',
 ] as const;

@@ -23,4 +23,5 @@ export const photoPicker: PhotoPicker = {
     const uris = files.slice(0, maxCount).map((file) => URL.createObjectURL(file));
     return uris.length > 0 ? { status: 'picked', uris } : { status: 'cancelled' };
   },
+  takePendingPhotos: async () => [],
 };
