@@ -1,3 +1,5 @@
+import { SavedBooksScreen } from '@/app/browse/SavedBooksScreen';
+import { SellerScreen } from '@/app/browse/SellerScreen';
 import { ConversationScreen } from '@/app/chat/ConversationScreen';
 import { ListingScreen } from '@/app/listing/ListingScreen';
 import { MyListingsScreen } from '@/app/listing/MyListingsScreen';
@@ -29,6 +31,8 @@ export function SignedInApp({ account }: { account: Account }) {
               <RootStack.Screen name="MyListings" component={MyListingsScreen} />
               <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
               <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+              <RootStack.Screen name="SavedBooks" component={SavedBooksScreen} />
+              <RootStack.Screen name="Seller" component={SellerScreen} />
               <RootStack.Screen name="Conversation" component={ConversationScreen} />
             </NavigationRoot>
           </NotificationProvider>

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/components/ui/useToast';
 import { useCourseSuggestions } from '@/hooks/useCourses';
+import { useNotificationPrompt } from '@/hooks/useNotificationPrompt';
 import { MAX_SAVED_COURSE_COUNT, useAddCourse, useSavedCourses } from '@/hooks/useSavedCourses';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { COURSE_CODE_ERROR, parseCourseCode } from '@/lib/validation/courseCode';
@@ -23,12 +24,14 @@ interface AddCourseSheetProps {
 
 export function AddCourseSheet({ isOpen, onClose, onAdded }: AddCourseSheetProps) {
   const { showToast } = useToast();
+  const promptForNotifications = useNotificationPrompt();
 
   function handleAdded(courseCode: string) {
     onClose();
     playHaptic('success');
     showToast(`${courseCode} saved`);
     onAdded?.(courseCode);
+    promptForNotifications('course');
   }
 
   return (

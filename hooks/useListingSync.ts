@@ -3,17 +3,32 @@ import { useServerEvent } from '@/hooks/useServerEvent';
 import { queryKeys } from '@/lib/api/queryKeys';
 import {
   applyListingStatus,
+  findCachedListing,
   refetchListings,
   removeSellerFromCache,
 } from '@/services/listingCache';
+import {
+  insertNewListing,
+  refetchAfterInitialLoad,
+  refetchCourseBooks,
+} from '@/services/listingSearchCache';
 
 /** Keeps cached listings in step with the server's events. */
 export function useListingSync(): void {
   const { queryClient } = useAccount();
 
-  useServerEvent('ready', () => refetchListings(queryClient));
+  useServerEvent('ready', () => {
+    refetchAfterInitialLoad(queryClient);
+    refetchListings(queryClient);
+  });
+
+  useServerEvent('listing.new', ({ listing }) => {
+    insertNewListing(queryClient, listing);
+    refetchCourseBooks(queryClient, listing.isbn);
+  });
 
   useServerEvent('listing.updated', ({ listingId, status }) => {
+    refetchCourseBooks(queryClient, findCachedListing(queryClient, listingId)?.isbn);
     applyListingStatus(queryClient, listingId, status);
     void queryClient.invalidateQueries({ queryKey: queryKeys.listing(listingId) });
   });

@@ -4,7 +4,7 @@ import { flattenPages, mapPageItems, type Pages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Listing, ListingStatus } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
-import { updateQueries } from '@/services/updateQueries';
+import { updateQueriesWithReplay } from '@/services/updateQueries';
 
 type ListingTransform = (listings: Listing[]) => Listing[];
 
@@ -28,7 +28,7 @@ export function patchCachedListing(
   transformListings(queryClient, (listings) =>
     listings.map((listing) => (listing.id === listingId ? { ...listing, ...patch } : listing)),
   );
-  updateQueries<Listing>(queryClient, queryKeys.listing(listingId), (listing) => ({
+  updateQueriesWithReplay<Listing>(queryClient, queryKeys.listing(listingId), (listing) => ({
     ...listing,
     ...patch,
   }));
@@ -98,9 +98,15 @@ function transformListings(
   transform: ListingTransform,
   listKey: readonly unknown[] = queryKeys.listingLists,
 ): void {
-  updateQueries<Pages<Listing>>(queryClient, listKey, (data) => mapPageItems(data, transform));
-  updateQueries<Listing>(queryClient, queryKeys.listingDetails, ({ details, ...listing }) => ({
-    ...listing,
-    ...(details && { details: { ...details, otherCopies: transform(details.otherCopies) } }),
-  }));
+  updateQueriesWithReplay<Pages<Listing>>(queryClient, listKey, (data) =>
+    mapPageItems(data, transform),
+  );
+  updateQueriesWithReplay<Listing>(
+    queryClient,
+    queryKeys.listingDetails,
+    ({ details, ...listing }) => ({
+      ...listing,
+      ...(details && { details: { ...details, otherCopies: transform(details.otherCopies) } }),
+    }),
+  );
 }

@@ -1,10 +1,77 @@
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-export function BrowseScreen() {
+import { BrowseResults } from '@/app/browse/BrowseResults';
+import { CourseSuggestions } from '@/app/browse/search/CourseSuggestions';
+import { RecentSearches } from '@/app/browse/search/RecentSearches';
+import { SearchHeader } from '@/app/browse/search/SearchHeader';
+import { useBrowseFilter } from '@/app/browse/useBrowseFilter';
+import type { TabParamList } from '@/app/navigation/routes';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { useRecentSearches } from '@/hooks/useRecentSearches';
+import { toSearchQuery } from '@/lib/listingFilter';
+
+export function BrowseScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Browse'>) {
+  const { searchText, setSearchText, filter, actions } = useBrowseFilter(route.params);
+  const { recentSearches, addSearch, clearSearches } = useRecentSearches();
+  const [isSearching, setIsSearching] = useState(false);
+  const isHistoryVisible = isSearching && searchText === '' && recentSearches.length > 0;
+
+  function stopSearching() {
+    Keyboard.dismiss();
+    setIsSearching(false);
+  }
+
+  function submitSearch(text: string) {
+    stopSearching();
+    actions.search(text);
+    const query = toSearchQuery(text);
+    if (query !== undefined) {
+      addSearch(query);
+    }
+  }
+
+  function replaceFilter(replacement: Parameters<typeof actions.reset>[0]) {
+    stopSearching();
+    actions.reset(replacement);
+  }
+
+  // Results appear while typing, so opening one ends a search as the return key does.
+  const handleBlur = useEffectEvent(() => isSearching && submitSearch(searchText));
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
+
   return (
-    <Screen>
-      <Text role="heading">Browse</Text>
+    <Screen edges={[]} statusBarStyle="light">
+      <SearchHeader
+        text={searchText}
+        isSearching={isSearching}
+        onFocus={() => setIsSearching(true)}
+        onChangeText={setSearchText}
+        onSubmit={() => submitSearch(searchText)}
+        onClear={() => actions.search('')}
+        onCancel={() => submitSearch('')}
+        onIsbn={(isbn) => replaceFilter({ q: isbn })}
+      />
+      <OfflineBanner />
+      {searchText !== '' && (
+        <CourseSuggestions text={searchText} onSelect={(course) => replaceFilter({ course })} />
+      )}
+      <View style={styles.body}>
+        <View aria-hidden={isHistoryVisible} style={styles.body}>
+          <BrowseResults filter={filter} actions={actions} />
+        </View>
+        {isHistoryVisible && (
+          <RecentSearches
+            searches={recentSearches}
+            onSelect={submitSearch}
+            onClear={clearSearches}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -14,6 +14,17 @@ export function flattenPages<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+export function keepFirstPages<Data extends InfiniteData<unknown>>(
+  data: Data,
+  pageCount: number,
+): Data {
+  return {
+    ...data,
+    pages: data.pages.slice(0, pageCount),
+    pageParams: data.pageParams.slice(0, pageCount),
+  };
+}
+
 export function mapPageItems<Item>(
   data: Pages<Item> | undefined,
   transform: (items: Item[], pageIndex: number) => Item[],

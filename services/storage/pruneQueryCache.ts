@@ -1,6 +1,8 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
+import { keepFirstPages } from '@/lib/api/pagination';
+
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 /** Android's AsyncStorage cannot read a large row back. The margin holds the envelope. */
@@ -31,26 +33,17 @@ export function pruneQueryCache(client: PersistedClient): PersistedClient {
 
 /** A restored query shows its data without the last error, and refetches when it can. */
 function toStoredQuery(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
   return {
     ...query,
     state: {
       ...query.state,
-      data: keepFirstPages(query.state.data),
+      data: isInfiniteData(data) ? keepFirstPages(data, MAX_PAGE_COUNT) : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
       isInvalidated: true,
     },
-  };
-}
-
-function keepFirstPages(data: unknown): unknown {
-  if (!isInfiniteData(data)) {
-    return data;
-  }
-  return {
-    pages: data.pages.slice(0, MAX_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
   };
 }
 

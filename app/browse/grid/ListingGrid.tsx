@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { QueryKey } from '@tanstack/react-query';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { CELL_PADDING, COLUMN_COUNT, LIST_PADDING } from '@/app/browse/grid/gridLayout';
+import { GridSkeleton } from '@/app/browse/grid/GridSkeleton';
+import { NextPageFooter } from '@/app/browse/grid/NextPageFooter';
+import { type ListingQuery, useListingPaging } from '@/app/browse/grid/useListingPaging';
+import { ListingCard } from '@/components/ListingCard';
+import { QueryFallback } from '@/components/QueryFallback';
+import { useTheme } from '@/components/ui/useTheme';
+import { spacing } from '@/constants/theme';
+import type { Listing } from '@/lib/api/types';
+
+/** An inserted item moves every later one to the other column, so no anchor item keeps its place. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ListingGridProps extends Pick<FlashListProps<Listing>, 'onScroll'> {
+  ref?: Ref<FlashListRef<Listing>>;
+  query: ListingQuery;
+  queryKey: QueryKey;
+  /** The items of `query` to show. */
+  listings: Listing[];
+  header?: ReactNode;
+  emptyState: ReactElement;
+  preferredCourse?: string;
+  onUnsave?(listing: Listing): void;
+  /** Called on pull to refresh, to refetch what `header` shows. */
+  onRefresh?(): void;
+}
+
+export function ListingGrid({
+  ref,
+  query,
+  queryKey,
+  listings,
+  header,
+  emptyState,
+  preferredCourse,
+  onUnsave,
+  onRefresh,
+  onScroll,
+}: ListingGridProps) {
+  const { colors } = useTheme();
+  const { isRefreshing, refresh, loadNextPage } = useListingPaging(query, queryKey);
+  const isLoaded = query.data !== undefined && !query.isPlaceholderData;
+  // Offline, another filter's results would stay on screen indefinitely.
+  const visibleListings = query.isPlaceholderData && query.isPaused ? [] : listings;
+
+  function renderEmptyContent() {
+    if (!isLoaded) {
+      return <QueryFallback query={query} skeleton={<GridSkeleton />} />;
+    }
+    return query.hasNextPage ? null : emptyState;
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={visibleListings}
+      numColumns={COLUMN_COUNT}
+      keyExtractor={(listing) => listing.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <ListingCard listing={item} preferredCourse={preferredCourse} onUnsave={onUnsave} />
+        </View>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={renderEmptyContent()}
+      ListFooterComponent={isLoaded ? <NextPageFooter query={query} /> : null}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.cardBackground}
+          onRefresh={() => {
+            void refresh();
+            onRefresh?.();
+          }}
+        />
+      }
+      onEndReached={isLoaded ? loadNextPage : undefined}
+      onEndReachedThreshold={1}
+      onScroll={onScroll}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      testID="listing-grid"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: LIST_PADDING },
+  header: { paddingHorizontal: CELL_PADDING },
+  cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.screen },
+});

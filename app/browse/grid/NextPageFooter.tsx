@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { CELL_PADDING } from '@/app/browse/grid/gridLayout';
+import { GridSkeleton } from '@/app/browse/grid/GridSkeleton';
+import type { ListingQuery } from '@/app/browse/grid/useListingPaging';
+import { Notice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+export function NextPageFooter({ query }: { query: ListingQuery }) {
+  const isOnline = useIsOnline();
+
+  if (!query.hasNextPage) {
+    return null;
+  }
+  if (!isOnline) {
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        message="More books will load when you’re back online."
+        style={styles.notice}
+      />
+    );
+  }
+  if (query.isFetchNextPageError && !query.isFetching) {
+    return (
+      <Notice
+        tone="error"
+        message="Couldn’t load more books."
+        action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
+        style={styles.notice}
+      />
+    );
+  }
+  return <GridSkeleton label="Loading more books" rowCount={1} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: CELL_PADDING, marginBottom: spacing.screen },
+});

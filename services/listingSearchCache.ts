@@ -1,0 +1,45 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type ListingFilter, queryKeys } from '@/lib/api/queryKeys';
+import type { CourseBook, Listing, Page } from '@/lib/api/types';
+import { insertListing, type ListingPages, matchesFilter } from '@/lib/listingFilter';
+import { toIsbn13 } from '@/lib/validation/isbn';
+import { runAfterFetch, updateQueriesWithReplay } from '@/services/updateQueries';
+
+/** Adds `listing` to every cached search that it matches. Every open app runs this: no request. */
+export function insertNewListing(queryClient: QueryClient, listing: Listing): void {
+  updateQueriesWithReplay<ListingPages>(queryClient, queryKeys.listingSearches, (data, key) => {
+    const filter = key.at(-1) as ListingFilter;
+    return matchesFilter(listing, filter) ? insertListing(data, listing, filter.sort) : undefined;
+  });
+}
+
+/** Refetches only the book lists that count copies of `isbn`. */
+export function refetchCourseBooks(queryClient: QueryClient, isbn: string | undefined): void {
+  if (isbn === undefined) {
+    return;
+  }
+  void queryClient.invalidateQueries({
+    queryKey: queryKeys.courseBookLists,
+    predicate: ({ state }) =>
+      ((state.data as Page<CourseBook> | undefined)?.items ?? []).some(
+        (book) => toIsbn13(book.isbn) === toIsbn13(isbn),
+      ),
+  });
+}
+
+/**
+ * Invalidation does not restart a query's first fetch, whose reply can lack a listing published
+ * before the socket subscribed.
+ */
+export function refetchAfterInitialLoad(queryClient: QueryClient): void {
+  for (const query of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.listingSearches })) {
+    if (query.state.data === undefined) {
+      runAfterFetch(query, () => {
+        void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+      });
+    }
+  }
+}
