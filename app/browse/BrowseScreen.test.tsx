@@ -1,18 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, buildUser, VIEWER } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
+import { pressControl } from '@/dev/testing/pressControl';
+import { readQueryCache } from '@/dev/testing/readQueryCache';
 import { createTestApp, renderApp } from '@/dev/testing/renderApp';
 
 const chemistry = () => buildListing({ isbn: '9780134042282' });
 const calculus = () => buildListing({ title: 'Calculus', courseCodes: ['MAT 265'] });
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function waitForStoredText(text) {
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(`account.${VIEWER.id}.queryCache.v1`)).toContain(text),
-  );
+  await waitFor(async () => expect(await readQueryCache()).toContain(text));
 }
 
 describe('the grid', () => {
@@ -56,6 +54,7 @@ describe('the grid', () => {
 
     expect(await findCard('Organic Chemistry')).toBeOnTheScreen();
     await waitFor(() => expect(sendReply).toBeDefined());
+    await act(async () => sendReply({ items: [], nextCursor: null, isApproximate: false }));
   });
 
   it('shows cached books under the offline banner after a restart', async () => {

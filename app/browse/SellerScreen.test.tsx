@@ -2,9 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
+import { pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderListings() {
   return renderApp({
@@ -18,7 +17,7 @@ function renderListings() {
 
 async function openSellerPage() {
   fireEvent.press(await findCard('Calculus'));
-  await pressButton(/Maya O\./);
+  await pressControl('button', /Maya O\./);
 }
 
 it('shows the join date, the sold count and the seller’s listings', async () => {
@@ -47,9 +46,9 @@ it('returns to Browse without the seller’s books after a block', async () => {
   await openSellerPage();
   await screen.findByText('No books sold yet');
 
-  await pressButton('More options');
-  await pressButton('Block Maya O.');
-  await pressButton('Block');
+  await pressControl('button', 'More options');
+  await pressControl('button', 'Block Maya O.');
+  await pressControl('button', 'Block');
 
   await waitFor(() => expect(getCardTitles()).toEqual(['Biology']));
 });

@@ -8,12 +8,12 @@ import {
   pullToRefresh,
   scrollGrid,
 } from '@/dev/testing/listingGrid';
+import { pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 import { getPage } from '@/dev/testing/server/testData';
 import { ApiError } from '@/lib/api/ApiError';
 
 const countRequests = (server) => server.getRequests('get', '/listings').length;
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function renderBrowse(listingCount) {
   const app = await renderApp({

@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
+import { pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 import * as dateFormat from '@/lib/dateFormat';
 
 const getSearchField = () => screen.getByLabelText('Search books');
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function renderBrowse() {
   const app = await renderApp({ listings: [buildListing({ title: 'Calculus' }), buildListing()] });
