@@ -13,6 +13,7 @@ import (
 	"syscall"
 
 	"dogear/server/dev/demo"
+	"dogear/server/dev/fakepush"
 	"dogear/server/dev/inbox"
 	"dogear/server/internal/app"
 	"dogear/server/internal/clock"
@@ -56,10 +57,13 @@ func run(ctx context.Context, webDirectory string) error {
 
 	students := demo.NewStudents(db, settings.Config)
 	routes := newRoutes(settings, mailInbox, students)
+	pushes := &fakepush.Recorder{}
+	routes.Handle("GET /dev/pushes", pushes)
 	server, err := app.Start(ctx, settings.Config, app.Options{
 		Logger:        slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Clock:         clock.System{},
 		AppLinkPrefix: appLinkPrefix,
+		NewPushSender: pushes.NewSender,
 		SocketOrigins: settings.appOrigins,
 		WrapHandler: func(api http.Handler) http.Handler {
 			routes.Handle("/", api)

@@ -8,7 +8,10 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 
 	"dogear/server/internal/account"
+	"dogear/server/internal/chat"
 	"dogear/server/internal/config"
+	"dogear/server/internal/push"
+	"dogear/server/internal/socket"
 )
 
 //go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
@@ -22,6 +25,10 @@ type Dependencies struct {
 
 	Sessions *account.Sessions
 	Accounts *account.Service
+
+	Chat       *chat.Service
+	Sockets    *socket.Hub
+	PushSender push.Sender
 }
 
 // handlers implements the operations of openapi.yaml, in one file per feature.

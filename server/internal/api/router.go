@@ -49,6 +49,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.ErrNotFound) })
 
 	registerOperations(router.Group("", limitDuration(operations), h.authenticate(operations), checkBody(operations)), h)
+	router.GET("/ws", h.openSocket)
 
 	return router, nil
 }

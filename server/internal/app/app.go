@@ -30,8 +30,8 @@ type Options struct {
 	Clock  clock.Clock
 	// AppLinkPrefix starts the links that open the app, such as "dogear://".
 	AppLinkPrefix string
-	// PushSender replaces the push gateway.
-	PushSender push.Sender
+	// NewPushSender replaces the push gateway.
+	NewPushSender func(*push.Registry) push.Sender
 	// SocketOrigins are the browser origins that may open /ws.
 	SocketOrigins []string
 	// WrapHandler adds middleware or routes around the router.

@@ -22,6 +22,9 @@ func (a *App) wireFeatures() (api.Dependencies, error) {
 	for _, wire := range []func(*api.Dependencies) error{
 		a.wireRateLimits,
 		a.wireAccounts,
+		a.wireChat,
+		a.wireSockets,
+		a.wireNotifications,
 	} {
 		if err := wire(&dependencies); err != nil {
 			return api.Dependencies{}, err

@@ -3,11 +3,11 @@ package realtime
 
 import (
 	"encoding/json"
-	"fmt"
 	"log/slog"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"dogear/server/internal/database"
 )
@@ -33,13 +33,21 @@ type Subscriber struct {
 	OnConnectionChange func(isConnected bool)
 }
 
-// Publish delivers event to the subscribers of every instance if and when tx commits.
-func Publish(tx *gorm.DB, event Event) error {
-	payload, err := json.Marshal(event)
-	if err != nil {
-		return fmt.Errorf("encode %s event: %w", event.Type, err)
+// Publish delivers events, in order, to the subscribers of every instance if and when tx commits.
+func Publish(tx *gorm.DB, events ...Event) error {
+	return tx.Exec("SELECT ?", BuildPublishExpression(events...)).Error
+}
+
+// BuildPublishExpression returns a scalar subquery that publishes events when it is evaluated, so
+// that a statement can write and publish in one round trip.
+func BuildPublishExpression(events ...Event) clause.Expr {
+	payloads := make(database.TextArray, len(events))
+	for index, event := range events {
+		// Marshal cannot fail on strings and UUIDs.
+		payload, _ := json.Marshal(event)
+		payloads[index] = string(payload)
 	}
-	return tx.Exec("SELECT pg_notify(?, ?)", channel, string(payload)).Error
+	return gorm.Expr("(SELECT count(pg_notify(?, payload)) FROM unnest(?::text[]) payload)", channel, payloads)
 }
 
 // Subscribe registers subscriber with a listener that is not running yet.

@@ -95,7 +95,7 @@ func (e *Env) startInstance(listener net.Listener, options []Option) *Instance {
 		Logger:        slog.New(slog.NewTextHandler(e.Logs, nil)),
 		Clock:         e.Clock,
 		AppLinkPrefix: "dogear://",
-		PushSender:    e.Pushes,
+		NewPushSender: e.Pushes.newSender,
 		HTTPListener:  listener,
 		QueryTracer:   &e.statements,
 	}

@@ -32,15 +32,19 @@ func (l *Logs) String() string {
 	return l.builder.String()
 }
 
-// PushRecorder is a push.Sender that keeps what it is asked to send.
+// PushRecorder keeps what the server asks its push.Sender to send, whatever the user's devices.
 type PushRecorder struct {
 	mutex         sync.Mutex
 	notifications map[uuid.UUID][]push.Notification
 }
 
-// Register accepts every device.
-func (r *PushRecorder) Register(context.Context, uuid.UUID, string, string) error {
-	return nil
+type recordingSender struct {
+	*push.Registry
+	*PushRecorder
+}
+
+func (r *PushRecorder) newSender(registry *push.Registry) push.Sender {
+	return recordingSender{registry, r}
 }
 
 // Send records notification.
