@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getPhotoPath } from '@/e2e/support/students';
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function addPhotos(page: Page, photoNames = ['organic-chemistry']) {
+  await getButton(page, 'Add photo').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await (await fileChooser).setFiles(photoNames.map((name) => getPhotoPath(name)));
+  await expect(getButton(page, `Remove photo ${photoNames.length}`)).toBeVisible();
+}
+
+export async function fillSellForm(page: Page, courseText: string) {
+  await addPhotos(page);
+  await getTextbox(page, 'Title').fill('Organic Chemistry');
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await getTextbox(page, 'Price').fill('40');
+  await getTextbox(page, 'Courses').fill(courseText);
+}
+
+/** The scanner must be open. */
+export async function scanBarcode(page: Page, barcode: string) {
+  await getTextbox(page, 'Barcode').fill(barcode);
+  await getTextbox(page, 'Barcode').press('Enter');
+}
