@@ -1,10 +1,13 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
 import { useSocket } from '@/context/SocketContext';
 import { useRequiredContext } from '@/context/useRequiredContext';
+import { getConversationListOptions } from '@/services/chat/chatQueries';
 import { ComposerDrafts } from '@/services/chat/ComposerDrafts';
 import { SendQueue } from '@/services/chat/SendQueue';
+import { startChatSync } from '@/services/chat/startChatSync';
 
 interface Chat {
   sendQueue: SendQueue;
@@ -14,13 +17,16 @@ interface Chat {
 const ChatContext = createContext<Chat | null>(null);
 
 export function ChatProvider({ children }: PropsWithChildren) {
-  const { storage } = useAccount();
+  const account = useAccount();
   const socket = useSocket();
   const [chat] = useState(() => ({
-    sendQueue: new SendQueue(socket, storage),
-    composerDrafts: new ComposerDrafts(storage),
+    sendQueue: new SendQueue(socket, account.storage),
+    composerDrafts: new ComposerDrafts(account.storage),
   }));
   useEffect(() => chat.sendQueue.start(), [chat]);
+  useEffect(() => startChatSync(account, socket), [account, socket]);
+  // Keeps the Messages list loaded on every screen, so that it is there when offline.
+  useInfiniteQuery({ ...getConversationListOptions(account.api), notifyOnChangeProps: [] });
 
   return <ChatContext value={chat}>{children}</ChatContext>;
 }

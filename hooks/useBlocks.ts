@@ -5,6 +5,7 @@ import { readBody } from '@/lib/api/client';
 import { CURSOR_PAGINATION, flattenPages, mapPageItems, type Pages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Block } from '@/lib/api/types';
+import { evictUserConversations } from '@/services/chat/conversationCache';
 import { refetchListings, removeSellerFromCache } from '@/services/listingCache';
 import { updateQueries } from '@/services/updateQueries';
 
@@ -26,7 +27,7 @@ export function useBlockUser() {
     mutationFn: (userId: string) => api.POST('/blocks', { body: { userId } }),
     onSuccess: (_, userId) => {
       removeSellerFromCache(queryClient, userId);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.chat });
+      evictUserConversations(queryClient, userId);
       void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
     },
   });

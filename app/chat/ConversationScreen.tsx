@@ -1,10 +1,33 @@
+import { ConversationBody } from '@/app/chat/ConversationBody';
+import { ConversationHeader } from '@/app/chat/ConversationHeader';
+import { ConversationUnavailable } from '@/app/chat/ConversationUnavailable';
+import { KeyboardInsetView } from '@/app/chat/KeyboardInsetView';
+import { MessageListSkeleton } from '@/app/chat/MessageListSkeleton';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { useConversation } from '@/hooks/useConversations';
+import { hasErrorCode } from '@/lib/api/ApiError';
 
-export function ConversationScreen() {
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
+  const { conversationId } = route.params;
+  const query = useConversation(conversationId);
+  const conversation = query.data;
+
+  function renderContent() {
+    if (conversation !== undefined) {
+      return <ConversationBody key={conversationId} conversation={conversation} />;
+    }
+    if (hasErrorCode(query.error, 'not_found')) {
+      return <ConversationUnavailable conversationId={conversationId} />;
+    }
+    return <QueryFallback query={query} skeleton={<MessageListSkeleton />} />;
+  }
+
   return (
-    <Screen>
-      <Text role="heading">Conversation</Text>
+    <Screen edges={[]} statusBarStyle="light">
+      <ConversationHeader conversation={conversation} />
+      <KeyboardInsetView>{renderContent()}</KeyboardInsetView>
     </Screen>
   );
 }

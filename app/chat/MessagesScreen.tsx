@@ -1,10 +1,25 @@
+import { ConversationList } from '@/app/chat/ConversationList';
+import { ConversationListSkeleton } from '@/app/chat/ConversationListSkeleton';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryFallback } from '@/components/QueryFallback';
+import { BrandHeader } from '@/components/ui/BrandHeader';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { useConversations } from '@/hooks/useConversations';
 
 export function MessagesScreen() {
+  const query = useConversations();
+
   return (
-    <Screen>
-      <Text role="heading">Messages</Text>
+    <Screen edges={[]} statusBarStyle="light">
+      <BrandHeader title="Messages" />
+      {query.data === undefined ? (
+        <QueryFallback query={query} skeleton={<ConversationListSkeleton />} />
+      ) : (
+        <>
+          <OfflineBanner />
+          <ConversationList conversations={query.data} query={query} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -6,8 +6,7 @@ import { useAccount } from '@/context/AccountContext';
 import { usePendingTargetStore } from '@/context/PendingTargetContext';
 import { useStore } from '@/context/useStore';
 import { hasErrorCode } from '@/lib/api/ApiError';
-import { readBody } from '@/lib/api/client';
-import { queryKeys } from '@/lib/api/queryKeys';
+import { getConversationOptions } from '@/services/chat/chatQueries';
 import type { NotificationTarget } from '@/services/device/types';
 
 /** Opens the conversation or listing that a notification or a shared link asked for. */
@@ -21,8 +20,7 @@ export function useContentTarget(): void {
   /** Without a reply the conversation opens anyway, and its screen shows the offline state. */
   async function loadConversation(id: string) {
     await queryClient.ensureQueryData({
-      queryKey: queryKeys.conversation(id),
-      queryFn: () => readBody(api.GET('/conversations/{id}', { params: { path: { id } } })),
+      ...getConversationOptions(api, id),
       networkMode: 'always',
       retry: false,
     });

@@ -35,6 +35,8 @@ export const queryKeys = {
   chat: ['chat'],
   inbox: ['chat', 'inbox'],
   conversations: ['chat', 'conversations'],
+  conversationDetails: ['chat', 'conversation'],
   conversation: (conversationId: string) => ['chat', 'conversation', conversationId],
+  messageLists: ['chat', 'messages'],
   messages: (conversationId: string) => ['chat', 'messages', conversationId],
 } as const;

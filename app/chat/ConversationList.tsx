@@ -1,0 +1,105 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import { ConversationListSkeleton } from '@/app/chat/ConversationListSkeleton';
+import { ConversationRow } from '@/app/chat/ConversationRow';
+import { loadNextPage } from '@/app/chat/loadNextPage';
+import { NextMeetupCard } from '@/app/chat/NextMeetupCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { useTheme } from '@/components/ui/useTheme';
+import { spacing } from '@/constants/theme';
+import { useSessionStore } from '@/context/SessionContext';
+import type { useConversations } from '@/hooks/useConversations';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useInbox } from '@/hooks/useInbox';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Conversation } from '@/lib/api/types';
+
+/** FlashList would keep the first row in view, and hide a conversation that moves above it. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+interface ConversationListProps {
+  conversations: Conversation[];
+  query: ReturnType<typeof useConversations>;
+}
+
+export function ConversationList({ conversations, query }: ConversationListProps) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { connection } = useSessionStore();
+  const inboxQuery = useInbox();
+  const isOnline = useIsOnline();
+  const showErrorToast = useErrorToast();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Conversation>>(null);
+  useScrollToTop(listRef);
+
+  async function refreshList() {
+    connection.probeIfOffline();
+    setIsRefreshing(true);
+    await Promise.all([query.refetch({ throwOnError: true }), inboxQuery.refetch()]).catch(
+      showErrorToast,
+    );
+    setIsRefreshing(false);
+  }
+
+  if (conversations.length === 0) {
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="No conversations yet"
+        message="Message a seller about a book, or list one and hear from buyers here."
+        action={{
+          label: 'Browse books',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="conversation-list"
+      data={conversations}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      onEndReached={() => void loadNextPage(query)}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <NextMeetupCard conversation={inboxQuery.data?.nextMeetupConversation} />
+      }
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <ConversationListSkeleton rowCount={1} />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Notice
+              tone="error"
+              message="Couldn’t load older conversations."
+              action={{ label: 'Retry', onPress: () => void loadNextPage(query) }}
+              style={styles.notice}
+            />
+          )}
+        </>
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refreshList}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.cardBackground}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  notice: { margin: spacing.screen },
+});

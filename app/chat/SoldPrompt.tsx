@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useConversationListingUpdate } from '@/app/chat/useConversationListingUpdate';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { playHaptic } from '@/components/ui/haptics';
+import { InlineAction } from '@/components/ui/InlineAction';
+import { Text } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/useToast';
+import { spacing } from '@/constants/theme';
+import { useAccount } from '@/context/AccountContext';
+import { useHasPassed } from '@/hooks/useHasPassed';
+import { getErrorMessage } from '@/lib/api/errorMessages';
+import type { Conversation } from '@/lib/api/types';
+import { isOpenStatus } from '@/lib/listingFormat';
+
+/** Asks the seller, once the accepted meetup's time has passed, whether the book sold. */
+export function SoldPrompt({ conversation }: { conversation: Conversation }) {
+  const styles = useStyles();
+  const { userId } = useAccount();
+  const { showToast } = useToast();
+  const { updateStatus, isPending } = useConversationListingUpdate(conversation);
+  const [step, setStep] = useState<'asking' | 'confirming' | 'dismissed'>('asking');
+  const [error, setError] = useState<string>();
+  const { sellerId, listing, acceptedMeetup } = conversation;
+  const isOwnOpenListing = sellerId === userId && isOpenStatus(listing.status);
+  const hasMet = useHasPassed(isOwnOpenListing ? acceptedMeetup?.meetupAt : undefined);
+
+  if (!hasMet || step === 'dismissed') {
+    return null;
+  }
+
+  async function markSold() {
+    setError(undefined);
+    try {
+      await updateStatus('sold');
+      playHaptic('success');
+      showToast('Marked as sold');
+    } catch (cause) {
+      setError(getErrorMessage(cause));
+    }
+  }
+
+  return (
+    <View style={styles.prompt}>
+      <Text variant="bodySmall" weight="bold" color="onTint" style={styles.question}>
+        Did the book sell?
+      </Text>
+      <InlineAction label="Not yet" color="onTint" onPress={() => setStep('dismissed')} />
+      <Button size="small" label="Mark sold" onPress={() => setStep('confirming')} />
+      <ConfirmDialog
+        isOpen={step === 'confirming'}
+        title="Mark as sold?"
+        message="It leaves Browse, and everyone who asked about it is told. You can’t undo this."
+        confirmLabel="Yes, it sold"
+        isLoading={isPending}
+        error={error}
+        onConfirm={markSold}
+        onCancel={() => setStep('asking')}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  prompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.tint,
+  },
+  question: { flexGrow: 1, flexBasis: 100 },
+}));

@@ -1,0 +1,22 @@
+import { useAccount } from '@/context/AccountContext';
+import { useUpdateListing } from '@/hooks/useListing';
+import type { Conversation, ListingStatus } from '@/lib/api/types';
+import { updateConversation } from '@/services/chat/conversationCache';
+
+/** Lets the seller change the listing's status; `reserved` reserves it for this buyer. */
+export function useConversationListingUpdate({ id, listingId, buyerId }: Conversation) {
+  const { queryClient } = useAccount();
+  const { mutateAsync, isPending } = useUpdateListing();
+
+  async function updateStatus(status: ListingStatus): Promise<void> {
+    const isReservedForBuyer = status === 'reserved';
+    const reservedForId = isReservedForBuyer ? buyerId : undefined;
+    await mutateAsync({ listingId, patch: { status, reservedForId } });
+    updateConversation(queryClient, id, (conversation) => ({
+      ...conversation,
+      listing: { ...conversation.listing, status, isReservedForBuyer },
+    }));
+  }
+
+  return { updateStatus, isPending };
+}
