@@ -1,0 +1,145 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { startOfToday } from 'date-fns/startOfToday';
+
+import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
+import { renderConversation } from '@/dev/testing/renderConversation';
+
+const getDayAt = (dayOffset: number, hours: number) =>
+  new Date(addDays(startOfToday(), dayOffset).setHours(hours, 30));
+
+const PROPOSAL = {
+  kind: 'meetup',
+  meetupSpot: 'Student Union',
+  meetupAt: getDayAt(1, 14).toISOString(),
+  meetupState: 'proposed',
+} as const;
+
+async function press(role: 'button' | 'radio', name: string | RegExp) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+describe('suggesting', () => {
+  it('sends the chosen spot, day and time', async () => {
+    const { data, device } = await renderConversation();
+    await press('button', 'Suggest meetup');
+
+    await press('radio', 'Student Union');
+    await press('radio', 'Tomorrow');
+    await press('button', /^Time, /);
+    await act(async () => device.pickDate(getDayAt(0, 14)));
+    await press('button', 'Send suggestion');
+
+    expect(await screen.findByText('Waiting for Maya O. to answer')).toBeOnTheScreen();
+    expect(data.messages).toMatchObject([PROPOSAL]);
+  });
+
+  it('queues a typed spot and a picked date while offline', async () => {
+    const app = await renderConversation();
+    await app.setOnline(false);
+    await press('button', 'Suggest meetup');
+
+    const spotInput = await screen.findByLabelText('Another spot');
+    await act(async () => fireEvent.changeText(spotInput, ' North  Quad '));
+    await press('radio', 'Other');
+    await act(async () => app.device.pickDate(getDayAt(10, 0)));
+    await press('button', 'Send suggestion');
+    await screen.findByText('Pending');
+    await app.setOnline(true);
+
+    await screen.findByText(/· Sent$/);
+    const [message] = app.data.messages;
+    expect(message?.meetupSpot).toBe('North Quad');
+    expect(new Date(message?.meetupAt ?? '').getDate()).toBe(getDayAt(10, 0).getDate());
+  });
+
+  it('refuses a time that has passed', async () => {
+    const { data, device } = await renderConversation();
+    await press('button', 'Suggest meetup');
+
+    await press('radio', 'Today');
+    await press('button', /^Time, /);
+    await act(async () => device.pickDate(startOfToday()));
+    await press('button', 'Send suggestion');
+
+    expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
+    expect(data.messages).toEqual([]);
+  });
+});
+
+describe('answering', () => {
+  it('pins an accepted meetup on Messages', async () => {
+    await renderConversation([PROPOSAL]);
+
+    await press('button', 'Accept');
+    await screen.findByText('Meetup accepted');
+    await press('button', 'Back');
+
+    expect(await screen.findByText('Tomorrow, 2:30 PM · Student Union')).toBeOnTheScreen();
+    expect(screen.getByText('Meet Maya O. · bring $40')).toBeOnTheScreen();
+  });
+
+  it('shows a declined meetup', async () => {
+    await renderConversation([PROPOSAL]);
+
+    await press('button', 'Decline');
+
+    expect(await screen.findByText('Meetup declined')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ senderId: VIEWER.id }, 'Waiting for Maya O. to answer'],
+    [{ meetupState: 'superseded' }, 'Replaced by a newer one'],
+    [{ meetupAt: getDayAt(-1, 14).toISOString() }, 'Time has passed'],
+  ] as const)('offers no answer for %j', async (overrides, label) => {
+    await renderConversation([{ ...PROPOSAL, ...overrides }]);
+
+    expect(await screen.findByText(label)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('closing the sale', () => {
+  const pastMeetup = { messageId: 'id', meetupSpot: 'Quad', meetupAt: '2020-01-01T12:00:00Z' };
+
+  async function renderAsSeller(acceptedMeetup?: typeof pastMeetup) {
+    const listing = buildListing({ seller: VIEWER });
+    const roles = { sellerId: VIEWER.id, buyerId: SELLER.id };
+    const app = await renderConversation([{}], { ...roles, listingId: listing.id, acceptedMeetup });
+    app.data.listings.push(listing);
+    return () => app.server.getRequests('patch', '/listings/{id}').map(({ body }) => body);
+  }
+
+  it('reserves the book for this buyer with one tap', async () => {
+    const getPatches = await renderAsSeller();
+
+    await press('button', 'Reserve for Maya O.');
+
+    expect(await screen.findByText('$40 · Reserved for Maya O.')).toBeOnTheScreen();
+    expect(getPatches()).toEqual([{ status: 'reserved', reservedForId: SELLER.id }]);
+  });
+
+  it('asks the seller after the meetup whether the book sold', async () => {
+    const getPatches = await renderAsSeller(pastMeetup);
+
+    await press('button', 'Mark sold');
+    await press('button', 'Yes, it sold');
+
+    await screen.findByRole('button', { name: /^View listing.*Sold$/ });
+    expect(screen.queryByText('Did the book sell?')).not.toBeOnTheScreen();
+    expect(getPatches()).toEqual([{ status: 'sold' }]);
+  });
+
+  it('does not ask before the meetup', async () => {
+    await renderAsSeller({ ...pastMeetup, meetupAt: PROPOSAL.meetupAt });
+
+    expect(screen.queryByText('Did the book sell?')).not.toBeOnTheScreen();
+  });
+
+  it('offers the buyer neither action', async () => {
+    await renderConversation([{}], { acceptedMeetup: pastMeetup });
+
+    expect(screen.queryByRole('button', { name: /Reserve for|Mark sold/ })).not.toBeOnTheScreen();
+  });
+});
