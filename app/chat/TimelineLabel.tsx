@@ -17,7 +17,7 @@ export function TimelineLabel({ text, isHighlighted }: TimelineLabelProps) {
       <Text
         variant="caption"
         weight="semibold"
-        color={isHighlighted ? 'onWarning' : 'textMuted'}
+        color={isHighlighted ? 'onTint' : 'textMuted'}
         align="center"
       >
         {text}
@@ -36,5 +36,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.cardBackground,
   },
-  highlighted: { backgroundColor: colors.warning },
+  highlighted: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tint },
 }));

@@ -1,5 +1,5 @@
-import type { ClientEvent, Schemas, ServerEvent } from '@/lib/api/types';
 import { buildMessage } from '@/dev/testing/builders';
+import type { ClientEvent, Schemas, ServerEvent } from '@/lib/api/types';
 import type { QueuedMessage } from '@/lib/chat/queuedMessage';
 import { SendQueue } from '@/services/chat/SendQueue';
 import type { SocketStatus } from '@/services/RealtimeSocket';

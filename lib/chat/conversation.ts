@@ -22,7 +22,7 @@ export function withLastMessage(conversation: Conversation, message: Message): C
     ...conversation,
     lastSequence: message.sequence,
     lastMessageAt: message.createdAt,
-    lastMessagePreview: message.kind === 'meetup' ? 'Suggested a meetup' : message.body,
+    lastMessagePreview: message.body,
     lastMessageSenderId: message.senderId,
   };
 }

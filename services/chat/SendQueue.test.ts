@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createQueueHarness } from '@/dev/testing/createQueueHarness';
 import { ACK_TIMEOUT_MS, MAX_INTERNAL_ERROR_COUNT } from '@/services/chat/SendQueue';
