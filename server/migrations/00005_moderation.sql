@@ -18,3 +18,26 @@ CREATE UNIQUE INDEX reports_one_open ON reports (target_id, target_type, reporte
     WHERE status = 'open';
 CREATE INDEX reports_target_user_id ON reports (target_user_id);
 CREATE INDEX reports_reporter_id ON reports (reporter_id);
+
+CREATE VIEW open_reports AS
+SELECT reports.id,
+       reports.created_at,
+       reports.reason,
+       reports.text,
+       reports.target_type,
+       reports.target_id,
+       reports.target_snapshot,
+       coalesce(listings.status, target_users.status) AS target_status,
+       count(*) OVER (PARTITION BY reports.target_type, reports.target_id) AS open_report_count,
+       reports.target_user_id,
+       target_users.email AS target_user_email,
+       (SELECT count(*) FROM reports history WHERE history.target_user_id = reports.target_user_id)
+           AS user_report_count,
+       reports.reporter_id,
+       reporters.email AS reporter_email
+FROM reports
+JOIN users target_users ON target_users.id = reports.target_user_id
+JOIN users reporters ON reporters.id = reports.reporter_id
+LEFT JOIN listings ON reports.target_type = 'listing' AND listings.id = reports.target_id
+WHERE reports.status = 'open'
+ORDER BY open_report_count DESC, reports.created_at;

@@ -30,6 +30,10 @@ type user struct {
 	CreatedAt          time.Time
 }
 
+func (u user) isActivated() bool {
+	return u.ActivatedAt != nil
+}
+
 func (u user) toResponse() apitypes.User {
 	return apitypes.User{
 		ID:                 u.ID,
@@ -59,5 +63,5 @@ func findUser(db *gorm.DB, condition string, value any) (user, error) {
 
 // lockUser is findUser with a row lock, which serializes sign-in, links, suspension and deletion.
 func lockUser(tx *gorm.DB, condition string, value any) (user, error) {
-	return findUser(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), condition, value)
+	return findUser(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), condition, value)
 }

@@ -10,6 +10,7 @@ import (
 	"dogear/server/internal/account"
 	"dogear/server/internal/chat"
 	"dogear/server/internal/config"
+	"dogear/server/internal/moderation"
 	"dogear/server/internal/push"
 	"dogear/server/internal/socket"
 )
@@ -23,8 +24,9 @@ type Dependencies struct {
 	Metrics prometheus.Registerer
 	Pool    *sql.DB
 
-	Sessions *account.Sessions
-	Accounts *account.Service
+	Sessions   *account.Sessions
+	Accounts   *account.Service
+	Moderation *moderation.Service
 
 	Chat       *chat.Service
 	Sockets    *socket.Hub
