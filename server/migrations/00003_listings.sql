@@ -19,7 +19,12 @@ CREATE TABLE listings (
     status                 text        NOT NULL DEFAULT 'active'
                                        CHECK (status IN ('active', 'reserved', 'sold', 'removed')),
     reserved_for_id        uuid REFERENCES users,
+    -- Written by search.BuildText.
     search_text            text        NOT NULL,
+    -- Split as search.SplitWords does.
+    search_words           tsvector GENERATED ALWAYS AS (array_to_tsvector(array_remove(
+                               regexp_split_to_array(replace(search_text, '''', ''), '[^a-z0-9\u0080-\U0010ffff]+'),
+                               ''))) STORED,
     created_at             timestamptz NOT NULL DEFAULT now(),
     updated_at             timestamptz NOT NULL DEFAULT now(),
     closed_at              timestamptz,
@@ -28,7 +33,25 @@ CREATE TABLE listings (
 );
 CREATE INDEX listings_open_newest ON listings (created_at DESC, id DESC)
     WHERE status IN ('active', 'reserved');
+-- Every sort is descending in all of its keys, so that one row comparison continues a page.
+CREATE INDEX listings_open_price_asc ON listings ((-price_dollars) DESC, created_at DESC, id DESC)
+    WHERE status IN ('active', 'reserved');
+CREATE INDEX listings_open_price_desc ON listings (price_dollars DESC, created_at DESC, id DESC)
+    WHERE status IN ('active', 'reserved');
 CREATE INDEX listings_isbn13 ON listings (isbn13, price_dollars) WHERE status <> 'removed';
+CREATE INDEX listings_seller_status ON listings (seller_id, status, closed_at DESC, id DESC);
+
+CREATE INDEX users_suspended ON users (id) WHERE status = 'suspended';
+
+-- The sellers whose listings viewer_id cannot see. A deleted account has only removed listings.
+-- +goose StatementBegin
+CREATE FUNCTION get_hidden_seller_ids(viewer_id uuid) RETURNS SETOF uuid
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT * FROM get_blocked_user_ids(viewer_id)
+    UNION ALL
+    SELECT id FROM users WHERE status = 'suspended'
+$$;
+-- +goose StatementEnd
 
 CREATE TABLE uploads (
     key         text PRIMARY KEY,
@@ -45,10 +68,11 @@ CREATE TABLE saved_listings (
     created_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (user_id, listing_id)
 );
+CREATE INDEX saved_listings_newest ON saved_listings (user_id, created_at DESC, listing_id DESC);
 CREATE INDEX saved_listings_listing_id ON saved_listings (listing_id);
 
 CREATE TABLE catalog_books (
-    course_code text NOT NULL,
+    course_code text COLLATE "C" NOT NULL,
     isbn13      text NOT NULL,
     title       text NOT NULL,
     authors     text,

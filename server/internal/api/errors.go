@@ -14,6 +14,7 @@ import (
 
 	"dogear/server/internal/apitypes"
 	"dogear/server/internal/apperror"
+	"dogear/server/internal/media"
 )
 
 // statusClientClosedRequest is nginx's status for a client that left before the reply.
@@ -23,7 +24,6 @@ var (
 	errMalformedBody      = apperror.New(apitypes.ErrorCodeMalformedRequest, "The request body is not valid.")
 	errMalformedParameter = apperror.New(apitypes.ErrorCodeMalformedRequest, "A path or query parameter is not valid.")
 	errBodyTooLarge       = apperror.New(apitypes.ErrorCodePayloadTooLarge, "The request body is over 64 KB.")
-	errUploadTooLarge     = apperror.New(apitypes.ErrorCodePhotoTooLarge, "Choose a photo under 15 MB.")
 )
 
 func getHTTPStatus(code apitypes.ErrorCode) int {
@@ -59,7 +59,7 @@ func writeError(c *gin.Context, err error) {
 		return
 	}
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		err = errUploadTooLarge
+		err = media.ErrFileTooLarge
 	}
 	response := apperror.From(err).ToResponse()
 	status := getHTTPStatus(response.Code)

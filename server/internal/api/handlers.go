@@ -8,8 +8,11 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 
 	"dogear/server/internal/account"
+	"dogear/server/internal/catalog"
 	"dogear/server/internal/chat"
 	"dogear/server/internal/config"
+	"dogear/server/internal/listing"
+	"dogear/server/internal/media"
 	"dogear/server/internal/moderation"
 	"dogear/server/internal/push"
 	"dogear/server/internal/socket"
@@ -27,6 +30,10 @@ type Dependencies struct {
 	Sessions   *account.Sessions
 	Accounts   *account.Service
 	Moderation *moderation.Service
+
+	Listings *listing.Service
+	Media    *media.Service
+	Catalog  *catalog.Service
 
 	Chat       *chat.Service
 	Sockets    *socket.Hub

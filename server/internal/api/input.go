@@ -13,6 +13,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"dogear/server/internal/apperror"
+	"dogear/server/internal/media"
 	"dogear/server/internal/text"
 )
 
@@ -64,7 +65,7 @@ func checkBody(operations operationIndex) gin.HandlerFunc {
 // limitUpload caps the body's size and extends the server's deadlines for a slow phone connection.
 func limitUpload(c *gin.Context) error {
 	if c.Request.ContentLength > maxUploadBytes {
-		return errUploadTooLarge
+		return media.ErrFileTooLarge
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxUploadBytes)
 	controller := http.NewResponseController(c.Writer)

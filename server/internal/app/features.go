@@ -21,6 +21,7 @@ func (a *App) wireFeatures() (api.Dependencies, error) {
 	}
 	for _, wire := range []func(*api.Dependencies) error{
 		a.wireRateLimits,
+		a.wireListings,
 		a.wireAccounts,
 		a.wireChat,
 		a.wireSockets,

@@ -42,3 +42,8 @@ func (k Kind[Payload]) Schedule(tx *gorm.DB, payload Payload, schedule Schedule)
 		ON CONFLICT (unique_key) DO NOTHING`,
 		string(k), string(encoded), schedule.RunAt, uniqueKey).Error
 }
+
+// Cancel drops the unfinished job that has uniqueKey, if there is one.
+func Cancel(tx *gorm.DB, uniqueKey string) error {
+	return tx.Exec("DELETE FROM job_outbox WHERE unique_key = ?", uniqueKey).Error
+}

@@ -15,6 +15,8 @@ import (
 	"dogear/server/internal/account"
 	"dogear/server/internal/apitypes"
 	"dogear/server/internal/database"
+	"dogear/server/internal/isbn"
+	"dogear/server/internal/search"
 )
 
 // Password is the password of every student that CreateStudent makes.
@@ -91,7 +93,7 @@ func (e *Env) CreateListing(seller *Student, listing Listing) uuid.UUID {
 	if listing.CourseCodes == nil {
 		listing.CourseCodes = []string{"CHM 113"}
 	}
-	searchText := strings.ToLower(strings.Join(append([]string{title, listing.ISBN13}, listing.CourseCodes...), " "))
+	searchText := search.BuildText(search.Document{Title: title, ISBN: isbn.ISBN(listing.ISBN13), CourseCodes: listing.CourseCodes})
 	e.Exec(`
 		INSERT INTO listings
 			(id, seller_id, title, isbn, isbn13, course_codes, condition, price_dollars, photo_keys, search_text, created_at)
