@@ -14,8 +14,8 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { InvalidFieldsContext } from '@/components/ui/InvalidFieldsContext';
 import { spacing } from '@/constants/theme';
 
-/** Space kept below the caret, so that the field's error stays visible above the keyboard. */
-const CARET_CLEARANCE = 64;
+/** Space kept below the caret, so that an error or a three-line hint stays above the keyboard. */
+const CARET_CLEARANCE = 96;
 
 interface FormScrollViewProps {
   /** Stays at the bottom of the screen, and above the keyboard while that is open. */

@@ -1,0 +1,5 @@
+import { pressControl } from '@/dev/testing/pressControl';
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
