@@ -14,6 +14,7 @@ import (
 	"dogear/server/internal/listing"
 	"dogear/server/internal/media"
 	"dogear/server/internal/moderation"
+	"dogear/server/internal/pages"
 	"dogear/server/internal/push"
 	"dogear/server/internal/socket"
 )
@@ -30,6 +31,7 @@ type Dependencies struct {
 	Sessions   *account.Sessions
 	Accounts   *account.Service
 	Moderation *moderation.Service
+	Pages      *pages.Site
 
 	Listings *listing.Service
 	Media    *media.Service

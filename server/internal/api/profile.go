@@ -11,3 +11,7 @@ func (h *handlers) UpdateMe(ctx context.Context, request UpdateMeRequestObject) 
 	user, err := h.Accounts.UpdateProfile(ctx, getSession(ctx).UserID, *request.Body)
 	return UpdateMe200JSONResponse(user), err
 }
+
+func (h *handlers) DeleteMe(ctx context.Context, _ DeleteMeRequestObject) (DeleteMeResponseObject, error) {
+	return DeleteMe204Response{}, h.Accounts.DeleteAccount(ctx, getSession(ctx).UserID)
+}

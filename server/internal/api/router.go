@@ -50,6 +50,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 
 	registerOperations(router.Group("", limitDuration(operations), h.authenticate(operations), checkBody(operations)), h)
 	router.GET("/ws", h.openSocket)
+	h.Pages.RegisterRoutes(router.Group("", limitDuration(operations)))
 
 	return router, nil
 }

@@ -8,6 +8,7 @@ import (
 	"dogear/server/internal/jobs"
 	"dogear/server/internal/mail"
 	"dogear/server/internal/moderation"
+	"dogear/server/internal/pages"
 )
 
 func (a *App) wireAccounts(dependencies *api.Dependencies) error {
@@ -21,5 +22,6 @@ func (a *App) wireAccounts(dependencies *api.Dependencies) error {
 
 	dependencies.Accounts = accounts
 	dependencies.Moderation = moderation.NewService(a.db)
-	return nil
+	dependencies.Pages, err = pages.NewSite(a.config, a.options.AppLinkPrefix, accounts)
+	return err
 }
