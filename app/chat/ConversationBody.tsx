@@ -44,7 +44,7 @@ export function ConversationBody({ conversation }: { conversation: Conversation 
           ref={listRef}
           items={items}
           query={query}
-          otherName={conversation.otherUser.displayName}
+          conversation={conversation}
           isClosed={restriction !== undefined}
         />
       );

@@ -1,21 +1,19 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { ConversationListSkeleton } from '@/app/chat/ConversationListSkeleton';
 import { ConversationRow } from '@/app/chat/ConversationRow';
-import { loadNextPage } from '@/app/chat/loadNextPage';
 import { NextMeetupCard } from '@/app/chat/NextMeetupCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useTheme } from '@/components/ui/useTheme';
 import { spacing } from '@/constants/theme';
-import { useSessionStore } from '@/context/SessionContext';
 import type { useConversations } from '@/hooks/useConversations';
-import { useErrorToast } from '@/hooks/useErrorToast';
 import { useInbox } from '@/hooks/useInbox';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePaging } from '@/hooks/usePaging';
+import { queryKeys } from '@/lib/api/queryKeys';
 import type { Conversation } from '@/lib/api/types';
 
 /** FlashList would keep the first row in view, and hide a conversation that moves above it. */
@@ -29,21 +27,14 @@ interface ConversationListProps {
 export function ConversationList({ conversations, query }: ConversationListProps) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { connection } = useSessionStore();
   const inboxQuery = useInbox();
-  const isOnline = useIsOnline();
-  const showErrorToast = useErrorToast();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh, loadNextPage } = usePaging(query, queryKeys.conversations);
   const listRef = useRef<FlashListRef<Conversation>>(null);
   useScrollToTop(listRef);
 
-  async function refreshList() {
-    connection.probeIfOffline();
-    setIsRefreshing(true);
-    await Promise.all([query.refetch({ throwOnError: true }), inboxQuery.refetch()]).catch(
-      showErrorToast,
-    );
-    setIsRefreshing(false);
+  function refreshList() {
+    void inboxQuery.refetch();
+    void refresh();
   }
 
   if (conversations.length === 0) {
@@ -68,7 +59,7 @@ export function ConversationList({ conversations, query }: ConversationListProps
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      onEndReached={() => void loadNextPage(query)}
+      onEndReached={loadNextPage}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <NextMeetupCard conversation={inboxQuery.data?.nextMeetupConversation} />
@@ -80,7 +71,7 @@ export function ConversationList({ conversations, query }: ConversationListProps
             <Notice
               tone="error"
               message="Couldn’t load older conversations."
-              action={{ label: 'Retry', onPress: () => void loadNextPage(query) }}
+              action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
               style={styles.notice}
             />
           )}
@@ -88,7 +79,7 @@ export function ConversationList({ conversations, query }: ConversationListProps
       }
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing && isOnline}
+          refreshing={isRefreshing}
           onRefresh={refreshList}
           tintColor={colors.primary}
           colors={[colors.primary]}

@@ -11,6 +11,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { useChat } from '@/context/ChatContext';
 import { useStore } from '@/context/useStore';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { Conversation } from '@/lib/api/types';
 import { formatLastMessageTime, formatPreview, formatQueuedPreview } from '@/lib/chat/chatFormat';
 import { getUnreadCount } from '@/lib/chat/conversation';
@@ -35,7 +36,7 @@ export const ConversationRow = memo(function ConversationRow({
   const unsent = isUnread ? undefined : lastQueued;
   const preview = unsent ? formatQueuedPreview(unsent) : formatPreview(conversation, userId);
   const readColor = unsent?.errorCode === undefined ? 'textMuted' : 'danger';
-  const time = formatLastMessageTime(lastMessageAt);
+  const time = formatLastMessageTime(lastMessageAt, useCurrentTime());
   const hasBadge = listing.status !== 'active';
   const labelParts = [
     otherUser.displayName,

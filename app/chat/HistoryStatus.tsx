@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { loadNextPage } from '@/app/chat/loadNextPage';
 import { TimelineLabel } from '@/app/chat/TimelineLabel';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
@@ -22,7 +21,7 @@ export function HistoryStatus({ query }: { query: ReturnType<typeof useMessages>
         message="Couldn’t load earlier messages."
         action={{
           label: 'Retry',
-          onPress: () => (hasData ? loadNextPage(query) : query.refetch()),
+          onPress: () => (hasData ? query.fetchNextPage() : query.refetch()),
         }}
         style={styles.notice}
       />

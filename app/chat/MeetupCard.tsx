@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
-import { useHasPassed } from '@/hooks/useHasPassed';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { Schemas } from '@/lib/api/types';
 import { formatMeetupTime } from '@/lib/chat/chatFormat';
 import type { TimelineItem } from '@/lib/chat/timeline';
@@ -31,7 +31,8 @@ interface MeetupCardProps {
 export function MeetupCard({ item, meetup, otherName, isClosed }: MeetupCardProps) {
   const styles = useStyles();
   const { author, messageId, meetupState = 'proposed' } = item;
-  const hasExpired = useHasPassed(meetupState === 'proposed' ? meetup.meetupAt : undefined);
+  const nowMs = useCurrentTime();
+  const hasExpired = meetupState === 'proposed' && Date.parse(meetup.meetupAt) <= nowMs;
   const state = hasExpired ? 'expired' : meetupState;
   const { label, icon } = STATE_HEADINGS[state];
   const isAccepted = state === 'accepted';
@@ -68,7 +69,7 @@ export function MeetupCard({ item, meetup, otherName, isClosed }: MeetupCardProp
             {meetup.meetupSpot}
           </Text>
           <Text variant="footnote" color="textSecondary" style={isVoid && styles.struck}>
-            {formatMeetupTime(meetup.meetupAt)}
+            {formatMeetupTime(meetup.meetupAt, nowMs)}
           </Text>
         </View>
       </View>

@@ -2,11 +2,13 @@ import { type RefObject, useCallback, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
 
 import { HistoryStatus } from '@/app/chat/HistoryStatus';
-import { loadNextPage } from '@/app/chat/loadNextPage';
 import { MessageRow } from '@/app/chat/MessageRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import type { useMessages } from '@/hooks/useMessages';
+import { usePaging } from '@/hooks/usePaging';
+import { queryKeys } from '@/lib/api/queryKeys';
+import type { Conversation } from '@/lib/api/types';
 import type { TimelineItem } from '@/lib/chat/timeline';
 
 /** Within this distance of the latest message, the list follows new ones. */
@@ -20,7 +22,7 @@ interface MessageListProps {
   /** Newest first. */
   items: TimelineItem[];
   query: ReturnType<typeof useMessages>;
-  otherName: string;
+  conversation: Conversation;
   isClosed: boolean;
 }
 
@@ -28,7 +30,9 @@ interface MessageListProps {
  * Inverted, which FlashList 2.0 cannot be: offset 0 is the latest message, so neither the keyboard
  * nor a page of older history moves what the user is reading.
  */
-export function MessageList({ ref, items, query, otherName, isClosed }: MessageListProps) {
+export function MessageList({ ref, items, query, conversation, isClosed }: MessageListProps) {
+  const { loadNextPage } = usePaging(query, queryKeys.messages(conversation.id));
+  const otherName = conversation.otherUser.displayName;
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const renderItem: ListRenderItem<TimelineItem> = useCallback(
     ({ item }) => <MessageRow item={item} otherName={otherName} isClosed={isClosed} />,
@@ -54,7 +58,7 @@ export function MessageList({ ref, items, query, otherName, isClosed }: MessageL
         onScroll={({ nativeEvent }) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
-        onEndReached={() => void loadNextPage(query)}
+        onEndReached={loadNextPage}
         ListFooterComponent={<HistoryStatus query={query} />}
         contentContainerStyle={styles.content}
       />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { DaySeparator } from '@/app/chat/DaySeparator';
 import { FailedMessageActions } from '@/app/chat/FailedMessageActions';
 import { MeetupCard } from '@/app/chat/MeetupCard';
 import { MessageStatus } from '@/app/chat/MessageStatus';
@@ -8,7 +9,6 @@ import { TimelineLabel } from '@/app/chat/TimelineLabel';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
-import { formatDay } from '@/lib/chat/chatFormat';
 import type { TimelineItem } from '@/lib/chat/timeline';
 
 interface MessageRowProps {
@@ -24,7 +24,7 @@ export const MessageRow = memo(function MessageRow({ item, otherName, isClosed }
 
   return (
     <View>
-      {item.isFirstOfDay && <TimelineLabel text={formatDay(item.createdAt)} />}
+      {item.isFirstOfDay && <DaySeparator date={item.createdAt} />}
       {author === 'system' && content.kind === 'text' ? (
         <TimelineLabel text={content.body} isHighlighted />
       ) : (

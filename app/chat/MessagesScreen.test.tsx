@@ -38,7 +38,8 @@ it('moves a conversation to the top and marks it unread when a message arrives',
 
   await screen.findByRole('button', { name: /1 unread, Still available/ });
   // FlashList recycles rows, so their order in the tree is not their order on screen.
-  expect(screen.UNSAFE_getByType(FlashList).props.data[0].id).toBe(app.conversation.id);
+  const list = screen.UNSAFE_getAllByType(FlashList).at(-1);
+  expect(list?.props.data[0].id).toBe(app.conversation.id);
   expect(screen.getByRole('tab', { name: /Messages.*1/ })).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
-import { useHasPassed } from '@/hooks/useHasPassed';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Conversation } from '@/lib/api/types';
 import { formatMeetupTime } from '@/lib/chat/chatFormat';
@@ -20,7 +20,8 @@ export function NextMeetupCard({ conversation }: { conversation?: Conversation }
   const navigation = useNavigation();
   const { userId, queryClient } = useAccount();
   const meetup = conversation?.acceptedMeetup;
-  const hasPassed = useHasPassed(meetup?.meetupAt);
+  const nowMs = useCurrentTime();
+  const hasPassed = meetup !== undefined && Date.parse(meetup.meetupAt) <= nowMs;
 
   useEffect(() => {
     if (hasPassed) {
@@ -31,7 +32,7 @@ export function NextMeetupCard({ conversation }: { conversation?: Conversation }
   if (conversation === undefined || meetup === undefined || hasPassed) {
     return null;
   }
-  const title = `${formatMeetupTime(meetup.meetupAt)} · ${meetup.meetupSpot}`;
+  const title = `${formatMeetupTime(meetup.meetupAt, nowMs)} · ${meetup.meetupSpot}`;
   const subtitle = `Meet ${conversation.otherUser.displayName} · ${getReminder(conversation, userId)}`;
 
   return (

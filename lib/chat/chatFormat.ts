@@ -11,27 +11,27 @@ const RELATIVE_DAY_LABELS: Record<number, string> = {
   1: 'Tomorrow',
 };
 
-type DateInput = Date | string;
+type DateInput = Date | string | number;
 
 export function formatTime(date: DateInput): string {
   return format(date, 'h:mm a');
 }
 
 /** "Today", a weekday within the past week, otherwise the date. */
-export function formatDay(date: DateInput, now = new Date()): string {
+export function formatDay(date: DateInput, now: DateInput): string {
   const dayOffset = differenceInCalendarDays(date, now);
   const isPastWeek = dayOffset < 0 && dayOffset > -7;
-  const isThisYear = new Date(date).getFullYear() === now.getFullYear();
+  const isThisYear = new Date(date).getFullYear() === new Date(now).getFullYear();
   const datePattern = isThisYear ? 'EEE, MMM d' : 'MMM d, yyyy';
   return RELATIVE_DAY_LABELS[dayOffset] ?? format(date, isPastWeek ? 'EEEE' : datePattern);
 }
 
-export function formatMeetupTime(date: DateInput, now = new Date()): string {
+export function formatMeetupTime(date: DateInput, now: DateInput): string {
   return `${formatDay(date, now)}, ${formatTime(date)}`;
 }
 
 /** The short form for a row of the Messages list. */
-export function formatLastMessageTime(date: DateInput, now = new Date()): string {
+export function formatLastMessageTime(date: DateInput, now: DateInput): string {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount <= 0) {
     return formatTime(date);

@@ -70,6 +70,12 @@ function applyEvent(account: SyncedAccount, event: ServerEvent): void {
       }));
     case 'conversation.updated':
       return refetchConversation(queryClient, event.conversationId);
+    case 'error':
+      // A refused send can mean that the conversation has closed or is hidden.
+      if (event.code !== 'rate') {
+        invalidateLiveQueries(queryClient, queryKeys.conversationDetails);
+      }
+      return;
     case 'user.visibility':
       return event.isVisible
         ? invalidateLiveQueries(queryClient, queryKeys.chat)

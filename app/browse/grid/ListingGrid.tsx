@@ -1,24 +1,25 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { CELL_PADDING, COLUMN_COUNT, LIST_PADDING } from '@/app/browse/grid/gridLayout';
 import { GridSkeleton } from '@/app/browse/grid/GridSkeleton';
 import { NextPageFooter } from '@/app/browse/grid/NextPageFooter';
-import { type ListingQuery, useListingPaging } from '@/app/browse/grid/useListingPaging';
 import { ListingCard } from '@/components/ListingCard';
 import { QueryFallback } from '@/components/QueryFallback';
 import { useTheme } from '@/components/ui/useTheme';
 import { spacing } from '@/constants/theme';
+import { usePaging } from '@/hooks/usePaging';
 import type { Listing } from '@/lib/api/types';
+import type { ListingPages } from '@/lib/listingFilter';
 
 /** An inserted item moves every later one to the other column, so no anchor item keeps its place. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ListingGridProps extends Pick<FlashListProps<Listing>, 'onScroll'> {
   ref?: Ref<FlashListRef<Listing>>;
-  query: ListingQuery;
+  query: UseInfiniteQueryResult<ListingPages>;
   queryKey: QueryKey;
   /** The items of `query` to show. */
   listings: Listing[];
@@ -43,7 +44,7 @@ export function ListingGrid({
   onScroll,
 }: ListingGridProps) {
   const { colors } = useTheme();
-  const { isRefreshing, refresh, loadNextPage } = useListingPaging(query, queryKey);
+  const { isRefreshing, refresh, loadNextPage } = usePaging(query, queryKey);
   const isLoaded = query.data !== undefined && !query.isPlaceholderData;
   // Offline, another filter's results would stay on screen indefinitely.
   const visibleListings = query.isPlaceholderData && query.isPaused ? [] : listings;

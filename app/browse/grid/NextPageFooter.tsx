@@ -1,13 +1,13 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
 import { CELL_PADDING } from '@/app/browse/grid/gridLayout';
 import { GridSkeleton } from '@/app/browse/grid/GridSkeleton';
-import type { ListingQuery } from '@/app/browse/grid/useListingPaging';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-export function NextPageFooter({ query }: { query: ListingQuery }) {
+export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }) {
   const isOnline = useIsOnline();
 
   if (!query.hasNextPage) {

@@ -48,3 +48,8 @@ html[data-insets='phone'] body > div[style*='safe-area-inset-top'] {
 .dev-camera > input {
   width: 160px;
 }
+
+/* A phone's multiline input starts with one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -5,13 +5,10 @@ import { useAccount } from '@/context/AccountContext';
 import { useSessionStore } from '@/context/SessionContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { keepFirstPages } from '@/lib/api/pagination';
-import type { ListingPages } from '@/lib/listingFilter';
-
-export type ListingQuery = UseInfiniteQueryResult<ListingPages>;
+import { keepFirstPages, type Pages } from '@/lib/api/pagination';
 
 /** Pull to refresh and next-page loading for `query`, whose key is `queryKey`. */
-export function useListingPaging(query: ListingQuery, queryKey: QueryKey) {
+export function usePaging(query: UseInfiniteQueryResult, queryKey: QueryKey) {
   const { queryClient } = useAccount();
   const { connection } = useSessionStore();
   const isOnline = useIsOnline();
@@ -47,7 +44,7 @@ export function useListingPaging(query: ListingQuery, queryKey: QueryKey) {
     setIsPulled(true);
     isNextPageDeferred.current = false;
     // A refetch requests every loaded page again.
-    queryClient.setQueryData<ListingPages>(queryKey, (data) => data && keepFirstPages(data, 1));
+    queryClient.setQueryData<Pages<unknown>>(queryKey, (data) => data && keepFirstPages(data, 1));
     const { error } = await query.refetch();
     setIsPulled(false);
     if (error !== null) {
