@@ -1,11 +1,13 @@
 package app
 
 import (
+	"context"
 	"time"
 
 	"dogear/server/internal/api"
 	"dogear/server/internal/chat"
 	"dogear/server/internal/jobs"
+	"dogear/server/internal/listing"
 	"dogear/server/internal/notification"
 	"dogear/server/internal/push"
 	"dogear/server/internal/realtime"
@@ -17,6 +19,9 @@ func (a *App) wireChat(dependencies *api.Dependencies) error {
 	dependencies.Chat = service
 	jobs.Handle(a.jobs, chat.UserStatusChanged, jobs.Urgent, service.HandleUserChange)
 	jobs.Handle(a.jobs, chat.UserRenamed, jobs.Urgent, service.HandleUserChange)
+	jobs.Handle(a.jobs, listing.Changed, jobs.Urgent, func(ctx context.Context, change listing.ChangedPayload) error {
+		return service.HandleListingChange(ctx, change.ListingID, change.Status)
+	})
 	return nil
 }
 
@@ -25,6 +30,7 @@ func (a *App) wireSockets(dependencies *api.Dependencies) error {
 	dependencies.Sockets = socket.NewHub(socket.Options{
 		Sessions: dependencies.Sessions,
 		Chat:     dependencies.Chat,
+		Listings: dependencies.Listings,
 		Clock:    a.options.Clock,
 		Logger:   a.options.Logger,
 		Metrics:  a.metrics,
@@ -42,6 +48,12 @@ func (a *App) wireNotifications(dependencies *api.Dependencies) error {
 	jobs.Handle(a.jobs, chat.MeetupReminder, jobs.Urgent, service.SendMeetupReminder)
 	jobs.Handle(a.jobs, notification.CourseAlertPush, jobs.Bulk, service.SendCourseAlert)
 	jobs.Handle(a.jobs, notification.PriceDropPush, jobs.Bulk, service.SendPriceDrop)
+	jobs.Handle(a.jobs, listing.Published, jobs.Bulk, func(ctx context.Context, published listing.Payload) error {
+		return service.EnqueueCourseAlerts(ctx, published.ListingID)
+	})
+	jobs.Handle(a.jobs, listing.PriceDropped, jobs.Bulk, func(ctx context.Context, dropped listing.Payload) error {
+		return service.EnqueuePriceDrops(ctx, dropped.ListingID)
+	})
 	jobs.HandlePeriodic(a.jobs, "course_alert_cooldowns.delete_expired", time.Hour, service.DeleteExpiredCooldowns)
 	return nil
 }

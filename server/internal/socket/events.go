@@ -8,6 +8,7 @@ import (
 	"github.com/gorilla/websocket"
 
 	"dogear/server/internal/apitypes"
+	"dogear/server/internal/listing"
 	"dogear/server/internal/realtime"
 )
 
@@ -17,7 +18,7 @@ const (
 	eventUserSuspended  = "user.suspended"
 	eventUserDeleted    = "user.deleted"
 	eventUserVisibility = string(apitypes.UserVisibilityEventTypeUserVisibility)
-	eventListingNew     = string(apitypes.ListingNewEventTypeListingNew)
+	eventListingNew     = listing.EventNew
 	eventListingUpdated = string(apitypes.ListingUpdatedEventTypeListingUpdated)
 )
 
@@ -34,6 +35,10 @@ func (h *Hub) routeEvent(event realtime.Event) {
 		h.registry.closeUsers(event.UserIDs, closeSessionEnded)
 	case eventSessionEnded:
 		h.closeSession(event)
+	case eventListingNew, eventListingUpdated:
+		if !h.registry.isEmpty() && !tryEnqueue(h.broadcasts, event) {
+			h.registry.closeAll(websocket.CloseTryAgainLater)
+		}
 	case eventUserVisibility:
 		h.enqueueUserEvent(event)
 	default:

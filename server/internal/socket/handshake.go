@@ -100,9 +100,5 @@ func (h *Hub) openConnection(ctx context.Context, c *connection, token string) {
 	default:
 		c.close(websocket.CloseTryAgainLater)
 	}
-	go func() {
-		defer h.registry.remove(c)
-		defer c.release()
-		h.readFrames(c, frameLimiter, pingInterval)
-	}()
+	go h.serveConnection(c, frameLimiter, pingInterval)
 }

@@ -16,6 +16,7 @@ import (
 	"dogear/server/internal/account"
 	"dogear/server/internal/chat"
 	"dogear/server/internal/clock"
+	"dogear/server/internal/listing"
 	"dogear/server/internal/realtime"
 )
 
@@ -28,6 +29,7 @@ const (
 type Options struct {
 	Sessions *account.Sessions
 	Chat     *chat.Service
+	Listings *listing.Service
 	Clock    clock.Clock
 	Logger   *slog.Logger
 	Metrics  prometheus.Registerer
@@ -70,6 +72,7 @@ func (h *Hub) Start() (stop func()) {
 	ctx, cancel := context.WithCancel(context.Background())
 	var group sync.WaitGroup
 	group.Go(func() { h.deliverUserEvents(ctx) })
+	group.Go(func() { h.deliverBroadcasts(ctx) })
 	return func() {
 		h.setListening(false)
 		cancel()

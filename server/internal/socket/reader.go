@@ -23,8 +23,11 @@ const (
 
 var pongFrame = encodeFrame(apitypes.PongEvent{Type: apitypes.PongEventTypePong})
 
-// readFrames handles frames one at a time, and returns when the socket fails or closes.
-func (h *Hub) readFrames(c *connection, frameLimiter *rate.Limiter, interval time.Duration) {
+// serveConnection handles frames one at a time and pings once per interval. It removes the
+// connection when the socket fails or closes.
+func (h *Hub) serveConnection(c *connection, frameLimiter *rate.Limiter, interval time.Duration) {
+	defer h.registry.remove(c)
+	defer c.release()
 	admitFrame := func() bool {
 		if !frameLimiter.Allow() {
 			c.close(websocket.ClosePolicyViolation)
