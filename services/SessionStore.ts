@@ -90,7 +90,7 @@ export class SessionStore extends Store<SessionState> {
 
   /** Delays `endSession` until `operation` settles, for an operation that ends the session itself. */
   async deferSessionEnd(operation: () => Promise<void>): Promise<void> {
-    const result = operation();
+    const result = Promise.resolve().then(operation);
     this.deferringOperation = Promise.allSettled([result]);
     await result;
   }

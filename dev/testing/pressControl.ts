@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits for a control, presses it, and flushes the updates that follow. */
+/** Presses the last match, which is a dialog's while one is open, and flushes the updates. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const control = await screen.findByRole(role, { name });
+  const control = (await screen.findAllByRole(role, { name })).at(-1)!;
   await act(async () => fireEvent.press(control));
 }

@@ -68,3 +68,13 @@ jest.mock('expo-linking', () => ({
 
 // TanStack Query notifies components from a timer, which is outside the test's `act` scope.
 require('@tanstack/react-query').notifyManager.setNotifyFunction(act);
+
+// These library components set state from their own timers, which no test can wrap in `act`.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(values[0])) {
+    logError(message, ...values);
+  }
+};
