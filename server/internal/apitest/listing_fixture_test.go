@@ -50,6 +50,17 @@ func (m marketFixture) setListingStatus(listingID uuid.UUID, status apitypes.Lis
 	m.Exec("UPDATE listings SET status = ? WHERE id = ?", status, listingID)
 }
 
+func (m marketFixture) setUserStatus(student *testenv.Student, status apitypes.UserStatus) {
+	m.Exec("UPDATE users SET status = ? WHERE id = ?", status, student.ID)
+}
+
+// createCopy inserts the seller's listing of chemistryISBN13.
+func (m marketFixture) createCopy(priceDollars int, status apitypes.ListingStatus) uuid.UUID {
+	listingID := m.CreateListing(m.seller, testenv.Listing{ISBN13: chemistryISBN13, PriceDollars: &priceDollars})
+	m.setListingStatus(listingID, status)
+	return listingID
+}
+
 func (m marketFixture) searchListings(query string) apitypes.ListingPage {
 	return getListingPage(m.buyer, "/listings?q="+url.QueryEscape(query))
 }
