@@ -51,7 +51,7 @@ func (s *Service) ConfirmDeletion(ctx context.Context, token string) error {
 // deleteUser erases a locked user. The row stays, so that the other party keeps each conversation.
 func (s *Service) deleteUser(tx *gorm.DB, owner user) error {
 	if owner.Status == apitypes.UserStatusSuspended {
-		err := tx.Exec("INSERT INTO banned_emails (email_hash) VALUES (?) ON CONFLICT DO NOTHING", s.hashBannedEmail(owner.Email)).Error
+		err := tx.Exec("INSERT INTO banned_emails (email_hash) SELECT ? ON CONFLICT DO NOTHING", s.hashBannedEmail(owner.Email)).Error
 		if err != nil {
 			return fmt.Errorf("ban address: %w", err)
 		}
@@ -67,7 +67,7 @@ func (s *Service) deleteUser(tx *gorm.DB, owner user) error {
 	if err != nil {
 		return fmt.Errorf("erase user: %w", err)
 	}
-	for _, table := range []string{"push_devices", "sessions", "email_tokens"} {
+	for _, table := range []string{"push_devices", "sessions", "email_tokens", "course_alert_cooldowns"} {
 		if err := tx.Table(table).Where("user_id = ?", owner.ID).Delete(nil).Error; err != nil {
 			return fmt.Errorf("delete %s: %w", table, err)
 		}

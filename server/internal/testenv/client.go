@@ -24,6 +24,7 @@ type Client struct {
 
 	t          *testing.T
 	httpClient *http.Client
+	secrets    *secretRecorder
 }
 
 // Response is a fully read HTTP response.
@@ -35,8 +36,9 @@ type Response struct {
 	t *testing.T
 }
 
-func newClient(t *testing.T, baseURL string) *Client {
-	return &Client{BaseURL: baseURL, t: t, httpClient: &http.Client{Transport: &http.Transport{}, Timeout: 3 * waitTimeout}}
+func newClient(t *testing.T, baseURL string, secrets *secretRecorder) *Client {
+	httpClient := &http.Client{Transport: &http.Transport{}, Timeout: 3 * waitTimeout}
+	return &Client{BaseURL: baseURL, t: t, httpClient: httpClient, secrets: secrets}
 }
 
 // WithToken returns a client for the same instance with another session.
@@ -66,6 +68,7 @@ func (c *Client) Patch(path string, body any) Response {
 func (c *Client) sendJSON(method, path string, body any) Response {
 	encoded, err := json.Marshal(body)
 	assert.NoError(c.t, err)
+	c.secrets.recordJSON(encoded)
 	return c.Send(method, path, "application/json", bytes.NewReader(encoded))
 }
 

@@ -17,9 +17,6 @@ import (
 	"dogear/server/internal/push"
 )
 
-// jwtPrefix starts the Base64 of every JWT header.
-const jwtPrefix = "eyJhbGci"
-
 // Env is one test's installation. The embedded Instance is its first server.
 type Env struct {
 	*Database
@@ -32,6 +29,7 @@ type Env struct {
 
 	t          *testing.T
 	statements statementCounter
+	secrets    secretRecorder
 }
 
 // Instance is one running server.
@@ -105,7 +103,7 @@ func (e *Env) startInstance(listener net.Listener, options []Option) *Instance {
 	server, err := app.Start(e.t.Context(), settings, appOptions)
 	require.NoError(e.t, err)
 
-	client := newClient(e.t, "http://"+listener.Addr().String())
+	client := newClient(e.t, "http://"+listener.Addr().String(), &e.secrets)
 	stop := func() {
 		// Shutdown waits five seconds for a connection that was opened and never used.
 		client.httpClient.CloseIdleConnections()
@@ -120,17 +118,6 @@ func (e *Env) CountStatements(action func()) int {
 	before := e.statements.count.Load()
 	action()
 	return int(e.statements.count.Load() - before)
-}
-
-// checkLogs makes every test a check that secrets stay out of the log.
-func (e *Env) checkLogs() {
-	logs := e.Logs.String()
-	for _, secret := range []string{Password, jwtPrefix, "token="} {
-		assert.NotContains(e.t, logs, secret)
-	}
-	if e.t.Failed() {
-		e.t.Logf("server log:\n%s", logs)
-	}
 }
 
 func listenOnLoopback(t *testing.T) net.Listener {

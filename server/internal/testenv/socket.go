@@ -41,8 +41,9 @@ type Frame struct {
 // Socket is a connection to /ws that keeps its frames until a test takes them. A frame that does
 // not match openapi.yaml fails the test.
 type Socket struct {
-	t    *testing.T
-	conn *websocket.Conn
+	t       *testing.T
+	conn    *websocket.Conn
+	secrets *secretRecorder
 
 	mutex     sync.Mutex
 	frames    []Frame
@@ -67,7 +68,7 @@ func (c *Client) OpenSocket() *Socket {
 	c.t.Helper()
 	conn, status := c.DialSocket(nil)
 	require.Equal(c.t, http.StatusSwitchingProtocols, status)
-	socket := &Socket{t: c.t, conn: conn}
+	socket := &Socket{t: c.t, conn: conn, secrets: c.secrets}
 	var reader sync.WaitGroup
 	reader.Go(socket.readFrames)
 	c.t.Cleanup(func() {
@@ -119,6 +120,7 @@ func decodeFrame(encoded []byte) (Frame, error) {
 // Write sends one text frame as it is.
 func (s *Socket) Write(frame string) {
 	s.t.Helper()
+	s.secrets.recordJSON([]byte(frame))
 	require.NoError(s.t, s.conn.WriteMessage(websocket.TextMessage, []byte(frame)))
 }
 
@@ -127,7 +129,9 @@ func (s *Socket) WriteSend(conversationID uuid.UUID, fields Object) {
 	s.t.Helper()
 	event := Object{"type": "message.send", "conversationId": conversationID, "clientId": uuid.NewString()}
 	maps.Copy(event, fields)
-	require.NoError(s.t, s.conn.WriteJSON(event))
+	encoded, err := json.Marshal(event)
+	require.NoError(s.t, err)
+	s.Write(string(encoded))
 }
 
 // Send is WriteSend that returns the ack or the error.
