@@ -15,7 +15,7 @@ export function toSearchQuery(text: string): string | undefined {
   return Array.from(toSingleLine(text)).slice(0, MAX_QUERY_LENGTH).join('') || undefined;
 }
 
-/** Mirrors `GET /listings` without its close matches. */
+/** Mirrors `GET /listings` without its close matches and its rarer character foldings. */
 export function matchesFilter(listing: Listing, filter: ListingFilter): boolean {
   const { q, course, isbn, sellerId, condition, maxPrice } = filter;
   return (
@@ -83,15 +83,13 @@ function matchesQuery(listing: Listing, q: string): boolean {
   }
   const { title, authors = '', courseCodes } = listing;
   const compactCodes = courseCodes.map((code) => code.replace(' ', ''));
-  const searchText = [title, authors, listing.isbn ?? '', ...courseCodes, ...compactCodes].join(
-    ' ',
-  );
-  return foldText(searchText).includes(foldText(q));
+  const fields = [title, authors, listing.isbn ?? '', ...courseCodes, ...compactCodes];
+  return fields.some((field) => foldText(field).includes(foldText(q)));
 }
 
 function foldText(text: string): string {
   return text
-    .normalize('NFKD')
+    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .toLowerCase();

@@ -12,6 +12,12 @@ export function insertNewListing(queryClient: QueryClient, listing: Listing): vo
     const filter = key.at(-1) as ListingFilter;
     return matchesFilter(listing, filter) ? insertListing(data, listing, filter.sort) : undefined;
   });
+  // Only the server can tell whether a text search has a new close match.
+  void queryClient.invalidateQueries({
+    queryKey: queryKeys.listingSearches,
+    predicate: ({ queryKey }) => (queryKey.at(-1) as ListingFilter).q !== undefined,
+    refetchType: 'none',
+  });
 }
 
 /** Refetches only the book lists that count copies of `isbn`. */

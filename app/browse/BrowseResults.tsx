@@ -65,6 +65,7 @@ export const BrowseResults = memo(function BrowseResults({ filter, actions }: Br
             <>
               {course !== undefined && (book !== undefined || filter.q === undefined) && (
                 <CourseBookList
+                  key={course}
                   course={course}
                   selectedIsbn={book?.isbn}
                   onSelect={actions.selectBook}

@@ -23,8 +23,6 @@ async function submitSearch(text) {
   await act(async () => fireEvent(getSearchField(), 'submitEditing'));
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('search', () => {
   it('sends one request for a burst of keystrokes', async () => {
     const { server } = await renderBrowse();

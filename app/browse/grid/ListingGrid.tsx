@@ -50,10 +50,15 @@ export function ListingGrid({
   const visibleListings = query.isPlaceholderData && query.isPaused ? [] : listings;
 
   function renderEmptyContent() {
-    if (!isLoaded) {
-      return <QueryFallback query={query} skeleton={<GridSkeleton />} />;
+    if (isLoaded) {
+      return query.hasNextPage ? null : emptyState;
     }
-    return query.hasNextPage ? null : emptyState;
+    const skeleton = (
+      <View style={styles.skeleton}>
+        <GridSkeleton />
+      </View>
+    );
+    return <QueryFallback query={query} skeleton={skeleton} />;
   }
 
   return (
@@ -68,7 +73,7 @@ export function ListingGrid({
         </View>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={renderEmptyContent()}
+      ListEmptyComponent={<View style={styles.empty}>{renderEmptyContent()}</View>}
       ListFooterComponent={isLoaded ? <NextPageFooter query={query} /> : null}
       refreshControl={
         <RefreshControl
@@ -96,6 +101,8 @@ export function ListingGrid({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: LIST_PADDING },
+  empty: { flexGrow: 1, marginHorizontal: -LIST_PADDING },
+  skeleton: { paddingHorizontal: LIST_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.screen },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ChipRow } from '@/app/browse/filters/ChipRow';
 import { Chip } from '@/components/ui/Chip';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useCourseSuggestions } from '@/hooks/useCourses';
 import { parseCourseCode } from '@/lib/validation/courseCode';
@@ -27,6 +28,9 @@ export function CourseSuggestions({ text, onSelect }: CourseSuggestionsProps) {
   return (
     <View style={styles.strip}>
       <ChipRow label="Matching courses">
+        <Text variant="label" color="onTint" style={styles.prompt}>
+          Filter by
+        </Text>
         {codes.map((code) => (
           <Chip
             key={code}
@@ -43,4 +47,5 @@ export function CourseSuggestions({ text, onSelect }: CourseSuggestionsProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { paddingVertical: spacing.xs, backgroundColor: colors.tint },
+  prompt: { alignSelf: 'center' },
 }));
