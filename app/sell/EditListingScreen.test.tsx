@@ -1,14 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, VIEWER } from '@/dev/testing/builders';
+import { pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
-import {
-  addLibraryPhotos,
-  enterText,
-  getInput,
-  OPTIONAL_SECTION,
-  pressButton,
-} from '@/dev/testing/sellActions';
+import { addLibraryPhotos, enterText, getInput, OPTIONAL_SECTION } from '@/dev/testing/sellActions';
 import { recordEditPhotos } from '@/services/editPhotoStore';
 import { AccountStorage } from '@/services/storage/AccountStorage';
 
@@ -30,8 +25,8 @@ async function renderEditScreen() {
     courseCodes: [],
   }));
   await app.launch();
-  await pressButton(/Organic Chemistry/);
-  await pressButton('Edit');
+  await pressControl('button', /Organic Chemistry/);
+  await pressControl('button', 'Edit');
   await screen.findByRole('button', { name: 'Save changes' });
   return { ...app, listing };
 }
@@ -40,7 +35,7 @@ const waitForExit = () =>
   waitFor(() => expect(screen.queryByRole('heading', { name: 'Edit listing' })).toBeNull());
 
 async function saveChanges({ server }) {
-  await pressButton('Save changes');
+  await pressControl('button', 'Save changes');
   await waitForExit();
   return server.getRequests('patch', '/listings/{id}').map(({ body }) => body);
 }
@@ -55,10 +50,10 @@ test('sends only the changed price, also when it is 0', async () => {
 
 test('clears optional fields', async () => {
   const app = await renderEditScreen();
-  await pressButton(OPTIONAL_SECTION);
+  await pressControl('button', OPTIONAL_SECTION);
 
   await enterText('Edition', '');
-  await userEvent.press(screen.getByRole('radio', { name: 'Not sure' }));
+  await pressControl('radio', 'Not sure');
 
   expect(await saveChanges(app)).toEqual([{ edition: '', accessCode: null }]);
 });
@@ -71,7 +66,7 @@ test('uploads an added photo and deletes its file', async () => {
   const app = await renderEditScreen();
 
   await addLibraryPhotos();
-  await pressButton('Make photo 2 the cover');
+  await pressControl('button', 'Make photo 2 the cover');
 
   expect(await saveChanges(app)).toEqual([{ photoKeys: [expect.any(String), 'first-key'] }]);
   await waitFor(() => expect(app.device.photos.size).toBe(0));
@@ -82,7 +77,7 @@ test('keeps the changes after a failed save', async () => {
   server.setError('patch', '/listings/{id}', 'internal');
   await enterText('Price', '35');
 
-  await pressButton('Save changes');
+  await pressControl('button', 'Save changes');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(getInput('Price')).toHaveDisplayValue('35');
@@ -103,17 +98,17 @@ describe('leaving', () => {
   test('needs no confirmation without changes', async () => {
     await renderEditScreen();
 
-    await pressButton('Back');
+    await pressControl('button', 'Back');
 
-    await waitForExit();
+    expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
 
   test('can be cancelled with unsaved changes', async () => {
     await renderEditScreen();
     await enterText('Price', '35');
 
-    await pressButton('Back');
-    await pressButton('Keep editing');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Keep editing');
 
     expect(getInput('Price')).toHaveDisplayValue('35');
   });
@@ -123,8 +118,8 @@ describe('leaving', () => {
     await addLibraryPhotos();
     await screen.findByRole('button', { name: 'Remove photo 2' });
 
-    await pressButton('Back');
-    await pressButton('Discard');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Discard');
     await waitForExit();
 
     await waitFor(() => expect(device.photos.size).toBe(0));

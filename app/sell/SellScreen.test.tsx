@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 import {
   addLibraryPhotos,
@@ -8,7 +9,6 @@ import {
   getInput,
   openSellTab,
   OPTIONAL_SECTION,
-  pressButton,
   renderSellScreen,
 } from '@/dev/testing/sellActions';
 
@@ -18,7 +18,7 @@ describe('validation', () => {
   test('names every missing field and sends nothing', async () => {
     const { server } = await renderSellScreen();
 
-    await pressButton('Publish');
+    await pressControl('button', 'Publish');
 
     expect(await screen.findByText('Add a photo of the book')).toBeOnTheScreen();
     expect(screen.getAllByRole('alert')).toHaveLength(5);
@@ -44,11 +44,11 @@ describe('validation', () => {
 
   test('opens the collapsed section when one of its fields is invalid', async () => {
     await renderSellScreen();
-    await pressButton(OPTIONAL_SECTION);
+    await pressControl('button', OPTIONAL_SECTION);
     await enterText('ISBN', '9780134042283');
-    await pressButton(OPTIONAL_SECTION);
+    await pressControl('button', OPTIONAL_SECTION);
 
-    await pressButton('Publish');
+    await pressControl('button', 'Publish');
 
     expect(await screen.findByText(/isn’t a valid ISBN/)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('courses', () => {
     server.setHandler('get', '/courses', () => ({ items: ['CHM 116'], nextCursor: null }));
 
     await enterText('Courses', 'ch');
-    await pressButton('Add CHM 116');
+    await pressControl('button', 'Add CHM 116');
 
     expect(await screen.findByRole('button', { name: 'Remove CHM 116' })).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('photos', () => {
     await restart();
     await openSellTab();
 
-    await pressButton('Remove photo 1');
+    await pressControl('button', 'Remove photo 1');
 
     expect(screen.queryByLabelText('Cover photo')).toBeNull();
     expect(device.photos.size).toBe(0);
@@ -115,10 +115,10 @@ describe('photos', () => {
     device.permissions[source] = 'denied';
     await enterText('Title', 'Organic Chemistry');
 
-    await pressButton('Add photo');
-    await pressButton(action);
+    await pressControl('button', 'Add photo');
+    await pressControl('button', action);
     await screen.findByRole('heading', { name: title });
-    await pressButton('Open Settings');
+    await pressControl('button', 'Open Settings');
 
     expect(device.openSettingsCount).toBe(1);
     expect(getInput('Title')).toHaveDisplayValue('Organic Chemistry');
@@ -154,8 +154,8 @@ describe('the draft', () => {
     const { device } = await renderSellScreen();
     await fillRequiredFields();
 
-    await pressButton('Discard draft');
-    await pressButton('Discard');
+    await pressControl('button', 'Discard draft');
+    await pressControl('button', 'Discard');
 
     await waitFor(() => expect(getInput('Title')).toHaveDisplayValue(''));
     expect(screen.queryByText('Draft saved')).toBeNull();

@@ -52,7 +52,7 @@ export function SubmitFooter({
         }
         isLoading={isSubmitting}
         isDisabled={isDisabled}
-        onPress={submitForm}
+        onPress={() => void submitForm()}
       />
     </>
   );

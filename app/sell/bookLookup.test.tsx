@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/dev/testing/pressControl';
 import {
   enterText,
   getInput,
   openSellTab,
   OPTIONAL_SECTION,
-  pressButton,
   renderSellScreen,
   scanBarcode,
 } from '@/dev/testing/sellActions';
@@ -47,7 +47,7 @@ test('a scan fills the details and shows the price guide', async () => {
 test('a typed ISBN fills only what the seller left empty', async () => {
   await renderWithBooks();
   await enterText('Title', 'Orgo');
-  await pressButton(OPTIONAL_SECTION);
+  await pressControl('button', OPTIONAL_SECTION);
 
   await enterText('ISBN', '978-0-13-404228-2');
 
@@ -66,6 +66,18 @@ test('a second scan replaces what the first one filled, also after a restart', a
 
   await waitForTitle('Les Misérables');
   expect(screen.queryByRole('button', { name: 'Remove CHM 113' })).toBeNull();
+});
+
+test('a scan clears the errors of the fields that it fills', async () => {
+  const app = await renderWithBooks();
+  await pressControl('button', 'Publish');
+  await screen.findByText('Enter the book’s title');
+
+  await scanBarcode(app, CHEMISTRY.isbn);
+  await waitForTitle('Organic Chemistry');
+
+  expect(screen.queryByText('Enter the book’s title')).toBeNull();
+  expect(screen.getByText('Choose a condition')).toBeOnTheScreen();
 });
 
 test('says that an ISBN is unknown', async () => {
@@ -100,7 +112,7 @@ describe('the scanner', () => {
 
   test('closes on Android Back', async () => {
     await renderWithBooks();
-    await pressButton('Scan barcode');
+    await pressControl('button', 'Scan barcode');
 
     fireEvent(await screen.findByLabelText('Barcode camera'), 'requestClose');
 
@@ -111,8 +123,8 @@ describe('the scanner', () => {
     const { device } = await renderWithBooks();
     device.permissions.camera = 'denied';
 
-    await pressButton('Scan barcode');
-    await pressButton('Open Settings');
+    await pressControl('button', 'Scan barcode');
+    await pressControl('button', 'Open Settings');
 
     expect(device.openSettingsCount).toBe(1);
   });

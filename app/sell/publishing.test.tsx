@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, VIEWER } from '@/dev/testing/builders';
+import { pressControl } from '@/dev/testing/pressControl';
 import {
   enterText,
   fillRequiredFields,
   getInput,
   openSellTab,
-  pressButton,
   renderSellScreen,
 } from '@/dev/testing/sellActions';
 import { ApiError } from '@/lib/api/ApiError';
@@ -34,7 +34,7 @@ function loseFirstReply({ server, data }) {
 test('publishes normalized values, including a course that was never confirmed', async () => {
   const { server } = await renderFilledForm();
 
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
   await findListingScreen();
 
   expect(server.getRequests('post', '/listings').map(({ body }) => body)).toEqual([
@@ -53,7 +53,7 @@ test('publishes normalized values, including a course that was never confirmed',
 test('clears the draft and its files after publishing', async () => {
   const { device, restart } = await renderFilledForm();
 
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
   await findListingScreen();
   await restart();
   await openSellTab();
@@ -79,7 +79,7 @@ test('shows which photo is uploading', async () => {
   const { server } = await renderFilledForm(['file:///a.jpg', 'file:///b.jpg']);
   server.setHandler('post', '/media', () => new Promise(() => undefined));
 
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
 
   expect(await screen.findByRole('button', { name: 'Uploading photo 1 of 2' })).toBeDisabled();
   expect(screen.getByRole('progressbar', { name: 'Uploading photos' })).toBeOnTheScreen();
@@ -88,13 +88,13 @@ test('shows which photo is uploading', async () => {
 test('Retry reuses the uploaded keys, with the chosen cover first', async () => {
   const { server, data } = await renderFilledForm(['file:///a.jpg', 'file:///b.jpg']);
   const restoreRoute = server.setError('post', '/listings', 'unavailable');
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
   await screen.findByText('Your draft is saved');
   const [firstKey, secondKey] = server.getRequests('post', '/listings')[0].body.photoKeys;
   restoreRoute();
 
-  await pressButton('Make photo 2 the cover');
-  await pressButton('Retry');
+  await pressControl('button', 'Make photo 2 the cover');
+  await pressControl('button', 'Retry');
   await findListingScreen();
 
   expect(data.listings[0].photoKeys).toEqual([secondKey, firstKey]);
@@ -104,13 +104,13 @@ describe('after a lost reply', () => {
   test('a restart and an edit still make one listing, with the edit', async () => {
     const app = await renderFilledForm();
     loseFirstReply(app);
-    await pressButton('Publish');
+    await pressControl('button', 'Publish');
     await screen.findByRole('button', { name: 'Retry' });
     await app.restart();
     await openSellTab();
 
     await enterText('Price', '35');
-    await pressButton('Publish');
+    await pressControl('button', 'Publish');
     await findListingScreen();
 
     expect(app.data.listings).toEqual([expect.objectContaining({ priceDollars: 35 })]);
@@ -119,11 +119,11 @@ describe('after a lost reply', () => {
   test('publishes again when the first listing has since been deleted', async () => {
     const app = await renderFilledForm();
     loseFirstReply(app);
-    await pressButton('Publish');
+    await pressControl('button', 'Publish');
     await screen.findByRole('button', { name: 'Retry' });
     app.data.listings[0].status = 'removed';
 
-    await pressButton('Retry');
+    await pressControl('button', 'Retry');
     await findListingScreen();
 
     expect(app.data.listings.map(({ status }) => status)).toEqual(['active', 'removed']);
@@ -136,7 +136,7 @@ test('shows a server error beside its field, in the collapsed section too', asyn
     fields: { notes: 'Remove the invisible characters' },
   });
 
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
 
   expect(await screen.findByText('Remove the invisible characters')).toBeOnTheScreen();
   expect(getInput('Notes')).toHaveProp('accessibilityHint', 'Remove the invisible characters');
@@ -146,11 +146,11 @@ test('keeps the draft while offline, and publishes on Retry when back online', a
   const { data, setOnline } = await renderFilledForm();
   await setOnline(false);
 
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
   await screen.findByText('Your draft is saved');
   expect(screen.getByText(/your book stays a draft/)).toBeOnTheScreen();
   await setOnline(true);
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
 
   await waitFor(() => expect(data.listings).toHaveLength(1));
   expect(await findListingScreen()).toBeOnTheScreen();
@@ -160,8 +160,8 @@ test('leads to My listings at the listing limit', async () => {
   const { server } = await renderFilledForm();
   server.setError('post', '/listings', 'listing_limit');
 
-  await pressButton('Publish');
-  await pressButton('My listings');
+  await pressControl('button', 'Publish');
+  await pressControl('button', 'My listings');
 
   expect(await screen.findByRole('heading', { name: 'My listings' })).toBeOnTheScreen();
 });
@@ -170,7 +170,7 @@ test('signs out when an upload finds that the session has ended', async () => {
   const { server, device } = await renderFilledForm();
   server.setError('post', '/media', 'unauthorized');
 
-  await pressButton('Publish');
+  await pressControl('button', 'Publish');
 
   await waitFor(() => expect(device.tokens.size).toBe(0));
   expect(device.photos.size).toBe(1);

@@ -38,7 +38,8 @@ function getFeedback({ data, isPaused, isError }: ReturnType<typeof useBook>): L
 
 /** Looks up the enclosing form's ISBN, and fills the form once for each new ISBN. */
 export function useBookLookup() {
-  const { values, initialValues, isSubmitting, setValues } = useFormikContext<ListingFormValues>();
+  const { values, initialValues, isSubmitting, setFormikState } =
+    useFormikContext<ListingFormValues>();
   const isbn = parseIsbn(values.isbn);
   const query = useBook(isbn);
   const book = query.data;
@@ -46,9 +47,16 @@ export function useBookLookup() {
 
   useEffect(() => {
     if (needsAutofill && isbn !== null && book !== undefined) {
-      void setValues((current) => applyBook(current, isbn, book));
+      // `setValues` reads the last render, and would drop a photo imported since.
+      setFormikState((state) => {
+        const nextValues = applyBook(state.values, isbn, book);
+        const errors = Object.entries(state.errors).filter(
+          ([name]) => book === null || !(name in nextValues.autofill.fields),
+        );
+        return { ...state, values: nextValues, errors: Object.fromEntries(errors) };
+      });
     }
-  }, [needsAutofill, isbn, book, setValues]);
+  }, [needsAutofill, isbn, book, setFormikState]);
 
   const isNewIsbn = isbn !== null && isbn !== initialValues.autofill.isbn;
   return { priceGuide: book?.priceGuide, feedback: isNewIsbn ? getFeedback(query) : null };

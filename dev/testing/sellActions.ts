@@ -1,14 +1,11 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 
 export const OPTIONAL_SECTION = 'ISBN, authors, edition and notes';
 
 type TestApp = ReturnType<typeof createTestApp>;
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 export function getInput(label: string) {
   const input = screen.getAllByLabelText(label).find(({ type }) => String(type) === 'TextInput');
@@ -24,7 +21,7 @@ export async function enterText(label: string, text: string) {
 }
 
 export async function openSellTab() {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Sell' }));
+  await pressControl('tab', 'Sell');
   await screen.findByRole('button', { name: 'Publish' });
 }
 
@@ -35,8 +32,8 @@ export async function renderSellScreen(app: TestApp = createTestApp()) {
 }
 
 export async function addLibraryPhotos() {
-  await pressButton('Add photo');
-  await pressButton('Choose from library');
+  await pressControl('button', 'Add photo');
+  await pressControl('button', 'Choose from library');
 }
 
 export async function fillRequiredFields() {
@@ -44,12 +41,12 @@ export async function fillRequiredFields() {
   await screen.findByRole('button', { name: 'Remove photo 1' });
   await enterText('Title', 'Organic Chemistry');
   await enterText('Courses', 'chm113');
-  await userEvent.press(screen.getByRole('radio', { name: 'Good' }));
+  await pressControl('radio', 'Good');
   await enterText('Price', '$40');
 }
 
 export async function scanBarcode({ device }: TestApp, barcode: string) {
-  await pressButton('Scan barcode');
+  await pressControl('button', 'Scan barcode');
   await screen.findByLabelText('Barcode camera');
   await act(async () => device.scanBarcode(barcode));
 }

@@ -11,11 +11,13 @@ export function getTextbox(page: Page, name: string) {
 }
 
 export async function addPhotos(page: Page, photoNames = ['organic-chemistry']) {
+  const removeButtons = page.getByRole('button', { name: /^Remove photo/ });
+  const initialCount = await removeButtons.count();
   await getButton(page, 'Add photo').click();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from library').click();
   await (await fileChooser).setFiles(photoNames.map((name) => getPhotoPath(name)));
-  await expect(getButton(page, `Remove photo ${photoNames.length}`)).toBeVisible();
+  await expect(removeButtons).toHaveCount(initialCount + photoNames.length);
 }
 
 export async function fillSellForm(page: Page, courseText: string) {
