@@ -16,7 +16,7 @@ var (
 		Heading:     "Welcome to Dogear",
 		Body:        "One tap and you can buy and sell textbooks with students on your campus. Open this link on your phone.",
 		ButtonLabel: "Activate my account",
-		Footnote:    "The link works for 24 hours. If you didn't sign up, don't open it: without it, nobody can use your address.",
+		Footnote:    "The link works for 24 hours. If you didn't sign up, don't open it, and no account will be activated.",
 	}
 	SetPassword = Content{
 		Subject:     "Set your password to activate Dogear",
