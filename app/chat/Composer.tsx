@@ -42,6 +42,7 @@ export function Composer({ conversationId, onSend }: ComposerProps) {
         <InputFrame hasError={error !== undefined} style={styles.frame}>
           <TextInput
             multiline
+            hitSlop={spacing.xs}
             aria-label="Message"
             placeholder="Message"
             value={text}
@@ -65,6 +66,17 @@ export function Composer({ conversationId, onSend }: ComposerProps) {
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  frame: { flex: 1, minHeight: 46, paddingHorizontal: spacing.lg, borderRadius: radii.sheet },
-  input: { maxHeight: 120, textAlignVertical: 'center' },
+  frame: {
+    flex: 1,
+    minHeight: 46,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
+  },
+  input: {
+    minHeight: 36,
+    maxHeight: 112,
+    paddingVertical: spacing.sm,
+    textAlignVertical: 'center',
+  },
 });

@@ -12,9 +12,11 @@ import { useTimeline } from '@/app/chat/useTimeline';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { useAccount } from '@/context/AccountContext';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useMessages, useSendMessage } from '@/hooks/useMessages';
 import type { Conversation, Message } from '@/lib/api/types';
+import { getUnaskedQuestions } from '@/lib/chat/firstQuestions';
 import type { MessageContent } from '@/lib/chat/queuedMessage';
 import type { TimelineItem } from '@/lib/chat/timeline';
 
@@ -22,6 +24,7 @@ const NO_MESSAGES: Message[] = [];
 
 export function ConversationBody({ conversation }: { conversation: Conversation }) {
   const styles = useStyles();
+  const { userId } = useAccount();
   const query = useMessages(conversation.id);
   const messages = query.data ?? NO_MESSAGES;
   const items = useTimeline(conversation, messages);
@@ -68,6 +71,7 @@ export function ConversationBody({ conversation }: { conversation: Conversation 
       <ConversationFooter
         conversation={conversation}
         restriction={restriction}
+        questions={items.length > 0 ? getUnaskedQuestions(conversation, userId, items) : []}
         onSend={sendMessage}
       />
     </>

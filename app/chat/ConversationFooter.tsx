@@ -22,10 +22,17 @@ import type { MessageContent } from '@/lib/chat/queuedMessage';
 interface ConversationFooterProps {
   conversation: Conversation;
   restriction: Conversation['sendRestriction'];
+  /** Offered as chips that send with one tap. */
+  questions: string[];
   onSend(content: MessageContent): void;
 }
 
-export function ConversationFooter({ conversation, restriction, onSend }: ConversationFooterProps) {
+export function ConversationFooter({
+  conversation,
+  restriction,
+  questions,
+  onSend,
+}: ConversationFooterProps) {
   const { userId } = useAccount();
   const { isRateLimited } = useStore(useChat().sendQueue);
   // Loaded with the screen, so that the spots are cached when the sheet opens offline.
@@ -66,6 +73,9 @@ export function ConversationFooter({ conversation, restriction, onSend }: Conver
         {sellerId === userId && listing.status === 'active' && (
           <ReserveChip conversation={conversation} />
         )}
+        {questions.map((body) => (
+          <Chip key={body} label={body} onPress={() => onSend({ kind: 'text', body })} />
+        ))}
       </ScrollView>
       <Composer conversationId={conversation.id} onSend={onSend} />
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Suggest meetup">

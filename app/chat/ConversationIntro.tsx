@@ -1,18 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Conversation } from '@/lib/api/types';
+import { FIRST_QUESTIONS } from '@/lib/chat/firstQuestions';
 import type { MessageContent } from '@/lib/chat/queuedMessage';
-
-const FIRST_QUESTIONS = [
-  'Which edition is it?',
-  'Any highlighting or notes?',
-  'Is the access code unused?',
-];
 
 interface ConversationIntroProps {
   conversation: Conversation;
@@ -26,12 +20,11 @@ export function ConversationIntro({ conversation, onSend }: ConversationIntroPro
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Card style={styles.card}>
-        <Avatar name={name} size={56} />
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant="subheading" align="center">
           Ask {name} about the book
         </Text>
         <Text variant="bodySmall" color="textSecondary" align="center">
-          Tap a question to send it, or write your own.
+          Tap a question to send it.
         </Text>
         <View role="group" aria-label="First questions" style={styles.questions}>
           {FIRST_QUESTIONS.map((body) => (
@@ -44,7 +37,7 @@ export function ConversationIntro({ conversation, onSend }: ConversationIntroPro
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.screen },
-  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.screen },
+  content: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.md },
+  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
   questions: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListingPhoto } from '@/components/ListingPhoto';
 import { StatusBadge } from '@/components/StatusBadge';
@@ -19,6 +19,9 @@ import { STATUS_LABELS } from '@/lib/listingFormat';
 
 export const THUMBNAIL_SIZE = { width: 54, height: 64 };
 
+/** At a larger scale the badge and the time leave no room for the name on their line. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
+
 export const ConversationRow = memo(function ConversationRow({
   conversation,
 }: {
@@ -26,6 +29,7 @@ export const ConversationRow = memo(function ConversationRow({
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
   const { userId } = useAccount();
   const { id, listing, otherUser, lastMessageAt } = conversation;
   const unreadCount = getUnreadCount(conversation, userId);
@@ -55,7 +59,7 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <ListingPhoto photoKey={listing.photoKey} style={styles.thumbnail} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={[styles.line, isTextLarge && styles.wrapped]}>
           <Text weight="bold" numberOfLines={1} style={styles.name}>
             {otherUser.displayName}
           </Text>
@@ -102,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.input },
   lines: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1 },
   time: { flexShrink: 0, marginLeft: 'auto' },
   preview: { flex: 1 },

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { SELLER } from '@/dev/testing/builders';
+import { SELLER, VIEWER } from '@/dev/testing/builders';
 import { openConversation, renderConversation, sendText } from '@/dev/testing/renderConversation';
 
 type ChatApp = Awaited<ReturnType<typeof renderConversation>>;
@@ -101,6 +101,13 @@ describe('sending', () => {
 });
 
 describe('composer', () => {
+  it('offers the buyer only the questions that were not asked', async () => {
+    await renderConversation([{ senderId: VIEWER.id, body: 'Which edition is it?' }]);
+
+    expect(await screen.findByRole('button', { name: /access code/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Which edition is it?' })).not.toBeOnTheScreen();
+  });
+
   it('refuses 1,001 emoji and keeps them', async () => {
     await renderConversation();
     const text = '😀'.repeat(1001);

@@ -14,9 +14,10 @@ import type { ErrorCode } from '@/lib/api/types';
 interface FailedMessageActionsProps {
   clientId: string;
   errorCode: ErrorCode;
+  canRetry: boolean;
 }
 
-export function FailedMessageActions({ clientId, errorCode }: FailedMessageActionsProps) {
+export function FailedMessageActions({ clientId, errorCode, canRetry }: FailedMessageActionsProps) {
   const { sendQueue } = useChat();
   const showErrorToast = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,12 +36,14 @@ export function FailedMessageActions({ clientId, errorCode }: FailedMessageActio
           color="textSecondary"
           onPress={() => setIsConfirming(true)}
         />
-        <InlineAction
-          icon="refresh"
-          label="Retry"
-          color="onTint"
-          onPress={() => sendQueue.retry(clientId).catch(showErrorToast)}
-        />
+        {canRetry && (
+          <InlineAction
+            icon="refresh"
+            label="Retry"
+            color="onTint"
+            onPress={() => sendQueue.retry(clientId).catch(showErrorToast)}
+          />
+        )}
       </View>
       <ConfirmDialog
         isOpen={isConfirming}

@@ -1,12 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildConversation, SELLER, VIEWER } from '@/dev/testing/builders';
+import { readQueryCache } from '@/dev/testing/readQueryCache';
 import { createTestApp, renderApp } from '@/dev/testing/renderApp';
 import { createChatApp, openConversation, openMessagesTab } from '@/dev/testing/renderConversation';
-
-const readDeviceCache = () => AsyncStorage.getItem(`account.${VIEWER.id}.queryCache.v1`);
 
 it('shows the empty state', async () => {
   await renderApp();
@@ -85,7 +83,7 @@ it('recovers from a load error with Retry', async () => {
 it('opens a conversation that was never viewed after an offline cold start', async () => {
   const app = createChatApp([{ body: 'Prefetched text' }, { body: 'Latest text' }]);
   await app.launch();
-  await waitFor(async () => expect(await readDeviceCache()).toContain('Prefetched text'));
+  await waitFor(async () => expect(await readQueryCache()).toContain('Prefetched text'));
   app.server.isReachable = false;
 
   await app.restart();
@@ -98,11 +96,11 @@ it('removes a hidden user from the list and the device cache', async () => {
   const app = createChatApp([{ body: 'Private text' }]);
   await app.launch();
   await openMessagesTab();
-  await waitFor(async () => expect(await readDeviceCache()).toContain('Private text'));
+  await waitFor(async () => expect(await readQueryCache()).toContain('Private text'));
   app.data.conversations = [];
 
   act(() => app.server.emit({ type: 'user.visibility', userId: SELLER.id, isVisible: false }));
 
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
-  await waitFor(async () => expect(await readDeviceCache()).not.toContain('Private text'));
+  await waitFor(async () => expect(await readQueryCache()).not.toContain('Private text'));
 });

@@ -36,5 +36,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.cardBackground,
   },
-  highlighted: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tint },
+  highlighted: {
+    maxWidth: 260,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.tint,
+  },
 }));
