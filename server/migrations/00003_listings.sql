@@ -31,13 +31,14 @@ CREATE TABLE listings (
     UNIQUE (seller_id, client_id),
     CHECK (status = 'removed' OR cardinality(photo_keys) BETWEEN 1 AND 4)
 );
+-- Every sort is descending in all of its keys, so that one row comparison continues a page. The
+-- included columns let a search test rows in sort order without reading the table.
 CREATE INDEX listings_open_newest ON listings (created_at DESC, id DESC)
-    WHERE status IN ('active', 'reserved');
--- Every sort is descending in all of its keys, so that one row comparison continues a page.
+    INCLUDE (seller_id, search_text) WHERE status IN ('active', 'reserved');
 CREATE INDEX listings_open_price_asc ON listings ((-price_dollars) DESC, created_at DESC, id DESC)
-    WHERE status IN ('active', 'reserved');
+    INCLUDE (price_dollars, seller_id, search_text) WHERE status IN ('active', 'reserved');
 CREATE INDEX listings_open_price_desc ON listings (price_dollars DESC, created_at DESC, id DESC)
-    WHERE status IN ('active', 'reserved');
+    INCLUDE (seller_id, search_text) WHERE status IN ('active', 'reserved');
 CREATE INDEX listings_isbn13 ON listings (isbn13, price_dollars) WHERE status <> 'removed';
 CREATE INDEX listings_seller_status ON listings (seller_id, status, closed_at DESC, id DESC);
 

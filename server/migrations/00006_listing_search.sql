@@ -10,7 +10,8 @@ CREATE TABLE listing_courses (
 );
 CREATE INDEX listing_courses_newest ON listing_courses (course_code, created_at DESC, listing_id DESC);
 CREATE INDEX listing_courses_price_asc
-    ON listing_courses (course_code, (-price_dollars) DESC, created_at DESC, listing_id DESC);
+    ON listing_courses (course_code, (-price_dollars) DESC, created_at DESC, listing_id DESC)
+    INCLUDE (price_dollars);
 CREATE INDEX listing_courses_price_desc
     ON listing_courses (course_code, price_dollars DESC, created_at DESC, listing_id DESC);
 

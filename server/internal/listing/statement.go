@@ -8,8 +8,13 @@ import (
 	"dogear/server/internal/database"
 )
 
-// scanWindowSize is the number of rows that a search reads in sort order before it uses its index.
-const scanWindowSize = 1000
+// A term with minSampleMatchCount matches in the first sampleSize rows is likely to fill a page
+// within scanWindowSize rows.
+const (
+	sampleSize          = 600
+	minSampleMatchCount = 2
+	scanWindowSize      = 5000
+)
 
 // textMatch is a search condition. Its arguments are subqueries, which hides their values from the
 // planner: every term gets the same plan, so a prepared statement's plan is right for all of them.
@@ -69,22 +74,27 @@ func (f *filter) buildOrderedScan(match *textMatch) string {
 	return fmt.Sprintf(`SELECT l.* FROM %s WHERE %s %s LIMIT %d`, source, conditions, buildOrderBy(sortKeys), pageSize+1)
 }
 
-// buildSearch first reads a window of rows in sort order, where a common term soon fills the page.
-// A term that does not fill it is rare, so reading all of its matches from the index is cheap.
-// OFFSET 0 keeps the planner from replacing that index with a second ordered scan.
+// buildSearch reads a common term's page in sort order, and sorts all of a rare term's matches from
+// the index. A sample tells them apart, which the planner's statistics do poorly for substrings.
+// OFFSET 0 keeps the planner from replacing the index with another ordered scan.
 func (f *filter) buildSearch(match textMatch) string {
 	sortKeys := f.listSortKeys("l", "id")
+	selectRows := fmt.Sprintf(`SELECT %s AS first_sort_key, %s, l.seller_id, l.search_text, l.search_words FROM listings l WHERE %s`,
+		sortKeys[0], strings.Join(sortKeys[1:], ", "), f.buildConditions(sortKeys))
+	selectMatchesAmongFirst := func(rowCount int) string {
+		return fmt.Sprintf(`SELECT l.id FROM (%s %s LIMIT %d) l WHERE %s`,
+			selectRows, buildOrderBy(sortKeys), rowCount, match.rowCondition)
+	}
+	isCommon := fmt.Sprintf(`EXISTS (%s OFFSET %d)`, selectMatchesAmongFirst(sampleSize), minSampleMatchCount-1)
+	// The planner keeps a subquery's order only through its output columns, not through an expression.
+	outerOrderBy := buildOrderBy(append([]string{"l.first_sort_key"}, sortKeys[1:]...))
+	cutPage := fmt.Sprintf(`%s %s LIMIT %d`, isVisible, outerOrderBy, pageSize+1)
 	return fmt.Sprintf(`
-		WITH scanned AS (
-			SELECT l.id FROM (SELECT l.* FROM listings l WHERE %[1]s %[2]s LIMIT %[3]d) l
-			WHERE %[4]s AND `+isVisible+` %[2]s LIMIT %[6]d
-		), indexed AS (
-			SELECT l.id FROM (SELECT l.* FROM listings l WHERE %[1]s AND %[5]s OFFSET 0) l
-			WHERE `+isVisible+` %[2]s LIMIT %[6]d
-		)
-		SELECT * FROM listings WHERE id = ANY (CASE (SELECT count(*) FROM scanned)
-			WHEN %[6]d THEN ARRAY(TABLE scanned) ELSE ARRAY(TABLE indexed) END)`,
-		f.buildConditions(sortKeys), buildOrderBy(sortKeys), scanWindowSize, match.rowCondition, match.indexCondition, pageSize+1)
+		WITH scanned AS (%s AND %s AND %s),
+			indexed AS (SELECT l.id FROM (%s AND %s OFFSET 0) l WHERE %s)
+		SELECT * FROM listings WHERE id = ANY (
+			CASE (SELECT count(*) FROM scanned) WHEN %d THEN ARRAY(TABLE scanned) ELSE ARRAY(TABLE indexed) END)`,
+		selectMatchesAmongFirst(scanWindowSize), isCommon, cutPage, selectRows, match.indexCondition, cutPage, pageSize+1)
 }
 
 func (f *filter) buildConditions(sortKeys []string) string {
