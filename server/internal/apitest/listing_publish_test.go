@@ -138,3 +138,18 @@ func TestAPhotoOfAnotherUserOrListingIsRefused(t *testing.T) {
 	assert.Equal(t, 2, market.CountRows("listings"))
 	assert.Equal(t, 2, market.CountRows("uploads WHERE listing_id IS NOT NULL"))
 }
+
+func TestSellersPublishTheSameWordsInOppositeOrdersConcurrently(t *testing.T) {
+	market := startMarket(t)
+
+	var group sync.WaitGroup
+	for seller, title := range map[*testenv.Student]string{market.seller: "Art Biology Calculus", market.buyer: "Calculus Biology Art"} {
+		for range 10 {
+			request := market.buildRequest(testenv.Object{"title": title, "photoKeys": []string{market.CreateUpload(seller)}})
+			group.Go(func() { seller.Post("/listings", request) })
+		}
+	}
+	group.Wait()
+
+	assert.Equal(t, 1, market.CountRows("search_vocabulary WHERE word = 'calculus' AND listing_count = 20"))
+}

@@ -11,7 +11,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gocloud.dev/blob/fileblob"
 
 	"dogear/server/internal/apitypes"
 	"dogear/server/internal/apperror"
@@ -117,7 +116,7 @@ func TestFilesOfAnUploadWhoseRowWasNeverStoredAreDeleted(t *testing.T) {
 	market := startMarket(t)
 	var content bytes.Buffer
 	require.NoError(t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
-	bucket, err := fileblob.OpenBucket(market.BucketDirectory, nil)
+	bucket, err := media.OpenBucket(t.Context(), market.Config.MediaBucketURL)
 	require.NoError(t, err)
 	defer bucket.Close()
 	market.setUserStatus(market.seller, "suspended")

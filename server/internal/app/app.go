@@ -13,14 +13,13 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/prometheus/client_golang/prometheus"
 	"gocloud.dev/blob"
-	_ "gocloud.dev/blob/fileblob" // MEDIA_BUCKET_URL=file:///…
-	_ "gocloud.dev/blob/s3blob"   // MEDIA_BUCKET_URL=s3://…
 	"gorm.io/gorm"
 
 	"dogear/server/internal/clock"
 	"dogear/server/internal/config"
 	"dogear/server/internal/database"
 	"dogear/server/internal/jobs"
+	"dogear/server/internal/media"
 	"dogear/server/internal/push"
 )
 
@@ -131,7 +130,7 @@ func (a *App) openResources(ctx context.Context) (err error) {
 		return err
 	}
 
-	if a.bucket, err = blob.OpenBucket(ctx, a.config.MediaBucketURL); err != nil {
+	if a.bucket, err = media.OpenBucket(ctx, a.config.MediaBucketURL); err != nil {
 		return fmt.Errorf("open MEDIA_BUCKET_URL: %w", err)
 	}
 	a.deferStop(func() { _ = a.bucket.Close() })
