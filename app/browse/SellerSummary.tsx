@@ -10,7 +10,7 @@ import type { Seller } from '@/lib/api/types';
 import { formatJoinDate } from '@/lib/dateFormat';
 import { formatCount } from '@/lib/listingFormat';
 
-const AVATAR_SIZE = 64;
+const AVATAR_SIZE = 56;
 
 export function SellerSummary({ seller }: { seller: Seller }) {
   return (
@@ -49,7 +49,7 @@ export function SellerSummarySkeleton() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginTop: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
   texts: { flex: 1, gap: 2 },
   skeletonTexts: { gap: spacing.sm },
 });
