@@ -3,6 +3,7 @@ import {
   getConversationRow,
   getHistoryText,
   listMessageBodies,
+  NOTIFICATIONS_DENIED,
   openConversation,
   sendText,
   waitForStoredText,
@@ -114,7 +115,7 @@ test('a newer meetup replaces an open one and is pinned once accepted', async ({
   const { seller, buyer, conversationId } = await createChat();
   const meetupAt = new Date(Date.now() + 3 * 24 * 60 * 60 * 1000).toISOString();
   await sendMessage(buyer, conversationId, { meetupSpot: 'North Quad', meetupAt });
-  const buyerPage = await openApp({ student: buyer });
+  const buyerPage = await openApp({ student: buyer, storage: NOTIFICATIONS_DENIED });
   const sellerPage = await openApp({ student: seller });
   await openConversation(buyerPage, 'Maya O.');
   await openConversation(sellerPage, 'Alex R.');

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '@/e2e/support/captureScreen';
-import { createChat, getHistoryText, openConversation, sendText } from '@/e2e/support/chat';
+import {
+  createChat,
+  getHistoryText,
+  NOTIFICATIONS_DENIED,
+  openConversation,
+  sendText,
+} from '@/e2e/support/chat';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
 import { setServerReachable } from '@/e2e/support/network';
@@ -118,7 +124,7 @@ test('a seller after the meetup', async ({ openApp }) => {
 
 test('a conversation while loading and after an error', async ({ openApp }) => {
   const { buyer, seller, conversationId } = await createChat({ courseCodes: ['CHM 233'] });
-  const page = await openApp({ student: seller });
+  const page = await openApp({ student: seller, storage: NOTIFICATIONS_DENIED });
   const failRequests = await stallRequests(page, '**/messages');
   await sendMessage(buyer, conversationId, 'Is it still available?');
   await openConversation(page, 'Alex R.');

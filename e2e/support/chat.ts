@@ -10,6 +10,9 @@ import {
 import { readBody } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 
+/** Storage for a phone without push banners, which cover the header until they are dismissed. */
+export const NOTIFICATIONS_DENIED = { 'dev.permission.notifications': 'denied' };
+
 /** A new seller, buyer and listing, with an empty conversation between them. */
 export async function createChat(
   listingFields: Partial<Schemas['ListingRequest']> = {},
