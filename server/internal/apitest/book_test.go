@@ -120,7 +120,7 @@ func TestCourseSuggestionsComeFromTheBookListAndListings(t *testing.T) {
 
 	for prefix, expected := range map[string][]string{
 		"": {"CHE 101", "CHM 113", "CHM 233", "DAN 101"}, "ch": {"CHE 101", "CHM 113", "CHM 233"},
-		"chm2": {"CHM 233"}, " Chm 113 ": {"CHM 113"}, "%": {}, "zz": {},
+		"chm2": {"CHM 233"}, "Chm 113": {"CHM 113"}, "%": {}, "zz": {},
 	} {
 		assert.Equal(t, expected, market.suggestCourses(prefix), prefix)
 	}

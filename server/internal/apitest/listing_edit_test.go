@@ -161,3 +161,12 @@ func TestABuyerWithoutTheReservedStatusIsRefused(t *testing.T) {
 
 	market.seller.Patch(getListingPath(listingID), testenv.Object{"reservedForId": market.buyer.ID}).RequireFieldError("reservedForId")
 }
+
+func TestEditingThePriceUpdatesTheListingsConversations(t *testing.T) {
+	chat := startChat(t)
+	chat.sendAsBuyer("Hello")
+
+	chat.seller.Patch(getListingPath(chat.listingID), testenv.Object{"priceDollars": 55}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, chat.conversationID, chat.buyerSocket.WaitForFrame("conversation.updated").ConversationID)
+}

@@ -45,10 +45,10 @@ func addExif(content []byte, order binary.AppendByteOrder, orientation int, trai
 func declareJPEG(t *testing.T, marker byte, width, height uint16) []byte {
 	t.Helper()
 	content := encodeTestJPEG(t, image.NewRGBA(image.Rect(0, 0, 8, 8)))
-	frame := content[bytes.Index(content, []byte{markerPrefix, markerBaselineFrame}):]
-	frame[1] = marker
-	binary.BigEndian.PutUint16(frame[5:], height)
-	binary.BigEndian.PutUint16(frame[7:], width)
+	_, frame, _ := bytes.Cut(content, []byte{markerPrefix, markerBaselineFrame})
+	content[len(content)-len(frame)-1] = marker
+	binary.BigEndian.PutUint16(frame[3:], height)
+	binary.BigEndian.PutUint16(frame[5:], width)
 	return content
 }
 
