@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"mime/multipart"
@@ -83,4 +84,10 @@ func (c Client) sendRequest(ctx context.Context, method, path, contentType strin
 	default:
 		return json.Unmarshal(content, reply)
 	}
+}
+
+// HasStatus reports whether err is a reply with status.
+func HasStatus(err error, status int) bool {
+	statusError, isReply := errors.AsType[*StatusError](err)
+	return isReply && statusError.Status == status
 }
