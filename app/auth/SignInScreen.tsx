@@ -40,7 +40,14 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
       submitLabel="Sign in"
       isErrorHandled={isWrongPassword || isUnactivated || isSuspended}
     >
-      <SignInNotice completedStep={route.params?.completedStep} isSuspended={isSuspended} />
+      {isUnactivated ? (
+        <>
+          <Notice tone="error" icon="mail-unread" message={getErrorMessage(error)} />
+          <ResendButton request={{ email, purpose: 'activation' }} />
+        </>
+      ) : (
+        <SignInNotice completedStep={route.params?.completedStep} isSuspended={isSuspended} />
+      )}
       <EmailField error={fieldErrors.email} onSubmitEditing={() => passwordRef.current?.focus()} />
       <FormTextField
         ref={passwordRef}
@@ -58,12 +65,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         style={styles.forgotPassword}
         onPress={() => navigation.navigate('ForgotPassword', { email })}
       />
-      {isUnactivated && (
-        <>
-          <Notice tone="error" icon="mail-unread" message={getErrorMessage(error)} />
-          <ResendButton request={{ email, purpose: 'activation' }} />
-        </>
-      )}
     </AuthFormLayout>
   );
 }

@@ -10,18 +10,25 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { User } from '@/lib/api/types';
 
+const AVATAR_SIZE = 64;
+
 export function ProfileHeader({ user }: { user: User }) {
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <BrandHeader style={styles.header}>
       <View style={styles.identity}>
-        <Avatar name={user.displayName} size={64} />
+        <Avatar name={user.displayName} size={AVATAR_SIZE} />
         <View style={styles.names}>
-          <Text role="heading" variant="heading" color="onHeader" numberOfLines={2}>
+          <Text role="heading" variant="heading" color="onHeader">
             {user.displayName}
           </Text>
-          <Text variant="footnote" color="onHeaderSecondary" numberOfLines={2}>
+          <Text
+            variant="footnote"
+            color="onHeaderSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {user.email}
           </Text>
         </View>
@@ -42,8 +49,22 @@ export function ProfileHeader({ user }: { user: User }) {
   );
 }
 
+/** Has the height of `ProfileHeader`, so that nothing moves when the user loads. */
+export function ProfileHeaderFallback() {
+  return (
+    <BrandHeader style={styles.header}>
+      <View style={styles.identity}>
+        <Text role="heading" variant="title" color="onHeader">
+          Profile
+        </Text>
+      </View>
+      <ListingCountBar />
+    </BrandHeader>
+  );
+}
+
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  identity: { minHeight: AVATAR_SIZE, flexDirection: 'row', alignItems: 'center', gap: 14 },
   names: { flex: 1 },
 });

@@ -3,12 +3,11 @@ import { ScrollView, View } from 'react-native';
 
 import { AccountActions } from '@/app/profile/AccountActions';
 import { NotificationSettings } from '@/app/profile/NotificationSettings';
-import { ProfileHeader } from '@/app/profile/ProfileHeader';
+import { ProfileHeader, ProfileHeaderFallback } from '@/app/profile/ProfileHeader';
 import { ProfileSkeleton } from '@/app/profile/ProfileSkeleton';
 import { SavedCoursesSection } from '@/app/profile/SavedCoursesSection';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
-import { BrandHeader } from '@/components/ui/BrandHeader';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,11 +30,7 @@ export function ProfileScreen() {
   return (
     <Screen background="headerBackground" statusBarStyle="light">
       <ScrollView bounces={false} style={styles.scroll}>
-        {user ? (
-          <ProfileHeader user={user} />
-        ) : (
-          <BrandHeader title="Profile" style={styles.title} />
-        )}
+        {user ? <ProfileHeader user={user} /> : <ProfileHeaderFallback />}
         {user && <OfflineBanner message="Offline – changes need a connection" />}
         <View style={styles.sections}>
           {user ? (
@@ -65,6 +60,5 @@ export function ProfileScreen() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scroll: { backgroundColor: colors.background },
-  title: { paddingTop: spacing.md },
   sections: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.lg },
 }));

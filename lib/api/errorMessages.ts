@@ -12,7 +12,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   not_found: 'This is no longer available.',
   rate: 'Too many tries. Wait a moment and try again.',
   invalid_credentials: 'Wrong e-mail or password.',
-  account_not_activated: 'Activate your account first, with the link we e-mailed you.',
+  account_not_activated: 'Activate your account first, with the link in your inbox.',
   account_suspended: 'Your account was suspended by a moderator.',
   token_invalid: 'This link doesn’t work. Ask for a new one.',
   token_expired: 'This link has expired. Ask for a new one.',
