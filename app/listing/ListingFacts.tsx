@@ -6,6 +6,8 @@ import { spacing } from '@/constants/theme';
 import type { Listing } from '@/lib/api/types';
 import { ACCESS_CODE_LABELS, CONDITION_LABELS } from '@/lib/listingFormat';
 
+const MAX_ROW_LENGTH = 3;
+
 export function ListingFacts({ listing }: { listing: Listing }) {
   const facts = [
     { label: 'Condition', value: CONDITION_LABELS[listing.condition] },
@@ -17,7 +19,11 @@ export function ListingFacts({ listing }: { listing: Listing }) {
   return (
     <Card style={styles.facts}>
       {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
+        <View
+          key={label}
+          accessible
+          style={[styles.fact, facts.length > MAX_ROW_LENGTH && styles.gridCell]}
+        >
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
@@ -39,4 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   fact: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  gridCell: { minWidth: '45%' },
 });

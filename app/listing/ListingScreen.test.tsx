@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal, StatusBar } from 'react-native';
 
-import { buildListing, SELLER } from '@/dev/testing/builders';
+import { buildConversation, buildListing, SELLER } from '@/dev/testing/builders';
 import { pressButton } from '@/dev/testing/pressButton';
 import { readQueryCache } from '@/dev/testing/readQueryCache';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -179,6 +179,19 @@ describe('cache', () => {
 
     expect(screen.getByText('Light highlighting.')).toBeVisible();
     expect(await screen.findByText('Offline – showing saved results')).toBeVisible();
+  });
+
+  it('reopens a cached conversation with Message seller while offline', async () => {
+    const listing = buildListing();
+    const conversations = [buildConversation({ listingId: listing.id })];
+    const { setOnline } = await renderApp({ listings: [listing], conversations });
+    await waitFor(async () => expect(await readQueryCache()).toContain('lastMessagePreview'));
+    await setOnline(false);
+
+    await pressButton(/^Organic Chemistry/);
+    await pressButton('Message seller');
+
+    expect(await screen.findByRole('heading', { name: SELLER.displayName })).toBeVisible();
   });
 
   it('hides and evicts a cached listing that the server no longer shows', async () => {

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListingRow } from '@/app/listing/ListingRow';
 import { buildRows, formatSubtitle, type MyListingRow } from '@/app/listing/myListingRows';
@@ -15,6 +16,7 @@ import { isOpenStatus } from '@/lib/listingFormat';
 
 export function MyListingList({ query }: { query: ReturnType<typeof useMyListings> }) {
   const { getActions, confirmDialogProps } = useOwnerActions();
+  const insets = useSafeAreaInsets();
   const [menuListingId, setMenuListingId] = useState<string | null>(null);
   const listings = query.data?.listings ?? [];
   const menuListing = listings.find((listing) => listing.id === menuListingId);
@@ -53,7 +55,7 @@ export function MyListingList({ query }: { query: ReturnType<typeof useMyListing
         // A row that changes status moves to another section, and the viewport must not follow it.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.sm }]}
       />
       {menuListing && (
         <ActionSheet
@@ -69,7 +71,7 @@ export function MyListingList({ query }: { query: ReturnType<typeof useMyListing
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.screen },
   header: { paddingTop: spacing.md, paddingBottom: 10 },
   row: { paddingBottom: 10 },
 });

@@ -16,7 +16,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
   const query = useMyListings();
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <ScreenHeader title="My listings" onBack={navigation.goBack} />
       {query.data && <OfflineBanner />}
       {query.data?.listings.length ? (

@@ -27,7 +27,8 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerPro
   function renderPhoto({ item, index, setImageDimensions }: RenderItemInfo<string>) {
     return (
       <Image
-        alt={`Photo ${index + 1} of ${photoKeys.length}`}
+        accessible
+        accessibilityLabel={`Photo ${index + 1} of ${photoKeys.length}`}
         source={getPhotoUrl(apiUrl, item)}
         placeholder={getThumbnailUrl(apiUrl, item)}
         contentFit="contain"

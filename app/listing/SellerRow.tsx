@@ -24,7 +24,7 @@ export function SellerRow({ seller, soldCount }: { seller: PublicUser; soldCount
       <Avatar name={seller.displayName} />
       <View style={styles.texts}>
         <Text weight="bold">{seller.displayName}</Text>
-        <Text variant="footnote" color="textMuted">
+        <Text variant="footnote" color="textMuted" numberOfLines={1}>
           {summary}
         </Text>
       </View>

@@ -25,12 +25,12 @@ interface Confirmation {
 const DIALOGS = {
   sell: {
     title: 'Mark as sold?',
-    effect: 'leaves Browse, and buyers who messaged you are told. This is final.',
+    effect: 'will leave Browse, and we’ll tell anyone who messaged you. This is final.',
     confirmLabel: 'Mark sold',
   },
   delete: {
     title: 'Delete this listing?',
-    effect: 'and its photos are deleted. This can’t be undone.',
+    effect: 'and its photos will be deleted. This can’t be undone.',
     confirmLabel: 'Delete listing',
   },
 };

@@ -1,14 +1,12 @@
 import { randomInt } from 'node:crypto';
 
+import type { Page, Route } from '@playwright/test';
+
+import { getButton } from '@/e2e/support/accountSteps';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
-import {
-  arrangeListing,
-  getButton,
-  openListing,
-  pressDialogButton,
-} from '@/e2e/support/listingPage';
-import { createCourseCode, publishListing } from '@/e2e/support/students';
+import { arrangeListing, openListing, pressDialogButton } from '@/e2e/support/listingPage';
+import { createCourseCode, publishListing, updateListing } from '@/e2e/support/students';
 import { readBody } from '@/lib/api/client';
 
 /** A valid ISBN-13 that no other test uses. */
@@ -16,6 +14,18 @@ function createIsbn(): string {
   const digits = `979${randomInt(100_000_000, 1_000_000_000)}`;
   const sum = [...digits].reduce((total, digit, index) => total + +digit * (index % 2 ? 3 : 1), 0);
   return `${digits}${(10 - (sum % 10)) % 10}`;
+}
+
+/** Playwright has no multi-touch API, so the touches go through the DevTools protocol. */
+async function pinchOut(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  for (let offset = 20; offset <= 160; offset += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((distance, id) => ({ id, x: 195 + distance, y: 422 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('a sold book leaves Browse for others and appears under Sold in My listings', async ({
@@ -70,7 +80,7 @@ test('a buyer sees a book reserved, available again and deleted', async ({ openA
   await expect(sellerPage.getByRole('tab', { name: 'Browse' })).toBeVisible();
 });
 
-test('the photo viewer zooms on a double tap and closes', async ({ openApp }) => {
+test('the photo viewer zooms on a pinch and closes', async ({ openApp }) => {
   const { buyer, listing } = await arrangeListing({}, ['organic-chemistry', 'calculus']);
   const page = await openListing(openApp, buyer, listing);
   await getButton(page, 'Enlarge photo 2 of 2').click();
@@ -79,9 +89,9 @@ test('the photo viewer zooms on a double tap and closes', async ({ openApp }) =>
   await expect(viewer.getByText('2 / 2')).toBeVisible();
   await expect(photo).toBeInViewport();
 
-  await page.mouse.dblclick(195, 422);
+  await pinchOut(page);
 
-  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(2 * 390);
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(1.5 * 390);
   await getButton(page, 'Close photos').click();
   await expect(viewer).toBeHidden();
 });
@@ -96,6 +106,28 @@ test('other copies are listed cheapest first', async ({ openApp }) => {
   const page = await openListing(openApp, buyer, listing);
 
   await expect(getButton(page, /Good · Sam V\./)).toHaveText([/\$20/, /\$30/, /\$55/]);
+});
+
+test('a cached listing renders before its details and does not move when they arrive', async ({
+  openApp,
+}) => {
+  const isbn = createIsbn();
+  const { seller, buyer, listing } = await arrangeListing({ isbn });
+  const copy = await publishListing(seller, { isbn, title: 'Second copy' });
+  await updateListing(seller, (await publishListing(seller)).id, { status: 'sold' });
+  const page = await openListing(openApp, buyer, listing);
+  const stalledRoutes: Route[] = [];
+  await page.route(`**/listings/${copy.id}`, (route) => void stalledRoutes.push(route));
+  await getButton(page, /^Second copy/).click();
+  await expect(page.getByRole('heading', { name: 'Second copy' })).toBeVisible();
+  const cashNotice = page.getByText(/^Meet in a public/).filter({ visible: true });
+  const initialBox = await cashNotice.boundingBox();
+
+  await expect.poll(() => stalledRoutes.length).toBeGreaterThan(0);
+  await Promise.all(stalledRoutes.map((route) => route.fallback()));
+
+  await expect(getButton(page, /^Seller .* 1 book sold/)).toBeVisible();
+  expect(await cashNotice.boundingBox()).toEqual(initialBox);
 });
 
 test('a listing says which book lists have its ISBN', async ({ openApp }) => {

@@ -1,11 +1,7 @@
+import { getButton } from '@/e2e/support/accountSteps';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
-import {
-  arrangeListing,
-  getButton,
-  openListing,
-  pressDialogButton,
-} from '@/e2e/support/listingPage';
+import { arrangeListing, openListing, pressDialogButton } from '@/e2e/support/listingPage';
 import { createConversation, sendMessage } from '@/e2e/support/students';
 
 test('a blocked user cannot send, and their listings are hidden', async ({ openApp }) => {
@@ -24,7 +20,7 @@ test('a blocked user cannot send, and their listings are hidden', async ({ openA
   await pressDialogButton(buyerPage, 'Block Sam V.?', 'Block');
 
   await expect(composer).toBeHidden();
-  await expect(sendMessage(seller, conversation.id, 'Yes')).rejects.toThrow(/not_found/);
+  await expect(sendMessage(seller, conversation.id, 'Yes')).rejects.toThrow(/user_unavailable/);
   await openTab(buyerPage, 'Messages');
   await expect(buyerPage.getByText('No conversations yet')).toBeVisible();
   await buyerPage.goto(`/l/${listing.id}`);
@@ -67,7 +63,9 @@ test('unblocking restores the conversation and the listing', async ({ openApp })
 
 test('the other party keeps a read-only conversation with a deleted user', async ({ openApp }) => {
   const { seller, buyer, listing } = await arrangeListing();
-  await sendMessage(seller, (await createConversation(buyer, listing.id)).id, 'It’s yours.');
+  const conversation = await createConversation(buyer, listing.id);
+  await sendMessage(buyer, conversation.id, 'Still available?');
+  await sendMessage(seller, conversation.id, 'It’s yours.');
   const buyerPage = await openListing(openApp, buyer, listing);
   await getButton(buyerPage, 'Message seller').click();
   const composer = buyerPage.getByRole('textbox', { name: 'Message' });

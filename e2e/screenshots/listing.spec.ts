@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from '@/e2e/support/accountSteps';
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
-import {
-  arrangeListing,
-  getButton,
-  openListing,
-  pressDialogButton,
-} from '@/e2e/support/listingPage';
+import { arrangeListing, openListing, pressDialogButton } from '@/e2e/support/listingPage';
 import { setServerReachable } from '@/e2e/support/network';
 import {
   createStudent,
@@ -131,7 +127,9 @@ test('long listing, report and block', async ({ openApp }) => {
   await pressDialogButton(page, 'Report sent', 'Block');
 
   await openProfileRow(page, 'Blocked users');
+  await expect(page.getByText(/^Blocked Maximiliana/)).toBeHidden();
   await captureScreen(page, 'blocked-users');
+  await updateListing(seller, listing.id, { status: 'sold' });
 });
 
 test('my listings', async ({ openApp }) => {

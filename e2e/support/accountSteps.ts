@@ -13,7 +13,7 @@ export function createCredentials(): Credentials {
   return { email: `${createUsername()}@example.edu`, password: 'bookshelf42' };
 }
 
-export function getButton(page: Page, name: string): Locator {
+export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 

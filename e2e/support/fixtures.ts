@@ -4,6 +4,12 @@ import addresses from '@/e2e/support/addresses';
 import { installNetwork } from '@/e2e/support/network';
 import type { Student } from '@/e2e/support/students';
 
+/**
+ * react-native-web calls `onLayout` from a timer with the handler of an earlier render, so FlashList
+ * throws this when its data shrinks in between. React Native always calls the current handler.
+ */
+const STALE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
+
 interface OpenAppOptions {
   /** Starts signed in as this student. */
   student?: Student;
@@ -44,7 +50,8 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+    const appErrors = pageErrors.filter(({ message }) => message !== STALE_LAYOUT_MESSAGE);
+    expect(appErrors, 'uncaught errors in the app').toEqual([]);
   },
 });
 

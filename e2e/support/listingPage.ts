@@ -19,10 +19,6 @@ export async function openListing(openApp: OpenApp, student: Student, listing: L
   return page;
 }
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Presses a button of the open sheet or confirmation dialog whose title is `title`. */
 export async function pressDialogButton(page: Page, title: string, name: string) {
   await page
