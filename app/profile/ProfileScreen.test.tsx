@@ -187,3 +187,13 @@ test('Sign out works while the profile fails to load', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign up' })).toBeVisible();
 });
+
+test('Welcome confirms a deleted account', async () => {
+  await openProfile();
+  await pressButton('Delete account');
+  await fillFields({ 'Type DELETE to confirm': 'DELETE' });
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('Your account was deleted.')).toBeVisible();
+});
