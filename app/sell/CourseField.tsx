@@ -15,6 +15,8 @@ import { confirmCourseInput, MAX_COURSE_COUNT } from '@/lib/validation/listing';
 // The third digit alone does not confirm a code, or "CHM 1130" would be read as CHM 113.
 const CONFIRMING_SUFFIX = /(,|\d{3} )$/;
 
+const PLACEHOLDERS_BY_COURSE_COUNT = ['Like CHM 113', 'Add up to 2 more', 'Add 1 more'];
+
 export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
   const { values, setValues, setFieldValue, setFieldTouched, isSubmitting } =
     useFormikContext<ListingFormValues>();
@@ -69,9 +71,7 @@ export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
             ref={inputRef}
             aria-label="Courses"
             accessibilityHint={error}
-            placeholder={
-              courseCodes.length === 0 ? 'Like CHM 113' : `Add up to ${freeSlotCount} more`
-            }
+            placeholder={PLACEHOLDERS_BY_COURSE_COUNT[courseCodes.length]}
             value={courseInput}
             autoCapitalize="characters"
             autoComplete="off"
@@ -99,5 +99,5 @@ export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
 const styles = StyleSheet.create({
   frame: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0, columnGap: 6, paddingVertical: 2 },
   frameWithChips: { paddingHorizontal: spacing.sm },
-  input: { minWidth: 116 },
+  input: { minWidth: 88 },
 });

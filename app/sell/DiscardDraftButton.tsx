@@ -30,7 +30,7 @@ export function DiscardDraftButton({ isDisabled, onDiscard }: DiscardDraftButton
         isOpen={isConfirming}
         isDestructive
         title="Discard this draft?"
-        message="You’ll lose the photos and details you added."
+        message="You’ll lose its photos and details."
         confirmLabel="Discard"
         cancelLabel="Keep draft"
         onConfirm={handleConfirm}

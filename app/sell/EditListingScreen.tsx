@@ -27,7 +27,7 @@ export function EditListingScreen({ navigation, route }: ScreenProps<'EditListin
         <EmptyState
           icon="lock-closed-outline"
           title="This listing has ended"
-          message="A book that was sold or removed can’t be edited."
+          message="A sold or removed book can’t be edited."
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       )}

@@ -22,35 +22,39 @@ export function PhotoField({ formPhotos, isDraft, onIsbn }: PhotoFieldProps) {
   const { photos } = useFormikContext<ListingFormValues>().values;
   const { importCount, freeSlotCount, addPhotos, removePhoto, setCover } = formPhotos;
   const error = useFieldError('photos');
+  const hasSharedRow = photos.length + importCount <= 1;
 
   return (
-    <Field error={error} hint={photos.length > 1 && 'Tap a photo to make it the cover.'}>
-      <View style={styles.tiles}>
-        {photos.map((photo, index) => (
-          <PhotoTile
-            key={getPhotoId(photo)}
-            photo={photo}
-            index={index}
-            onSetCover={() => setCover(photo)}
-            onRemove={() => removePhoto(photo)}
-          />
-        ))}
-        {Array.from({ length: importCount }, (_, index) => (
-          <SkeletonGroup key={index} label="Adding photo" style={TILE_SIZE}>
-            <Skeleton radius={radii.input} style={styles.placeholder} />
-          </SkeletonGroup>
-        ))}
-        {freeSlotCount > 0 && (
-          <AddPhotoTile
-            maxCount={freeSlotCount}
-            hasError={error !== undefined}
-            isDraft={isDraft}
-            onPick={addPhotos}
-          />
-        )}
-        <ScanTile isFullWidth={photos.length + importCount > 1} onIsbn={onIsbn} />
-      </View>
-    </Field>
+    <>
+      <Field error={error} hint={photos.length > 1 && 'Tap a photo to make it the cover.'}>
+        <View style={styles.tiles}>
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={getPhotoId(photo)}
+              photo={photo}
+              index={index}
+              onSetCover={() => setCover(photo)}
+              onRemove={() => removePhoto(photo)}
+            />
+          ))}
+          {Array.from({ length: importCount }, (_, index) => (
+            <SkeletonGroup key={index} label="Adding photo" style={TILE_SIZE}>
+              <Skeleton radius={radii.input} style={styles.placeholder} />
+            </SkeletonGroup>
+          ))}
+          {freeSlotCount > 0 && (
+            <AddPhotoTile
+              maxCount={freeSlotCount}
+              hasError={error !== undefined}
+              isDraft={isDraft}
+              onPick={addPhotos}
+            />
+          )}
+          {hasSharedRow && <ScanTile onIsbn={onIsbn} />}
+        </View>
+      </Field>
+      {!hasSharedRow && <ScanTile isFullWidth onIsbn={onIsbn} />}
+    </>
   );
 }
 

@@ -24,7 +24,13 @@ export function PhotoTile({ photo, index, onSetCover, onRemove }: PhotoTileProps
     'key' in photo ? (
       <ListingPhoto photoKey={photo.key} style={styles.photo} />
     ) : (
-      <Image alt="" source={photoFiles.getPhotoUri(photo.fileName)} style={styles.photo} />
+      <View aria-hidden style={styles.photo}>
+        <Image
+          alt=""
+          source={photoFiles.getPhotoUri(photo.fileName)}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
     );
 
   return (

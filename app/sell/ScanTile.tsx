@@ -10,7 +10,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 
 interface ScanTileProps {
   /** Takes a row of its own, for when the photos fill theirs. */
-  isFullWidth: boolean;
+  isFullWidth?: boolean;
   onIsbn(isbn: string): void;
 }
 

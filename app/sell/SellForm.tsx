@@ -32,12 +32,12 @@ export function SellForm({ clientId, uploader, error, onDiscard }: SellFormProps
   return (
     <>
       <SellHeader draftStatus={draftStatus} />
-      <OfflineBanner message="Offline – your book stays a draft until you can publish it" />
+      <OfflineBanner message="Offline – your book waits as a draft" />
       <FormScrollView
         footer={
           <SubmitFooter
             label="Publish"
-            errorTitle={draftStatus === 'saved' ? 'Your draft is saved' : 'Couldn’t publish'}
+            errorTitle={draftStatus === 'saved' ? 'Not published, draft saved' : 'Not published'}
             error={error}
             uploader={uploader}
             isDisabled={formPhotos.importCount > 0}

@@ -89,7 +89,7 @@ test('Retry reuses the uploaded keys, with the chosen cover first', async () => 
   const { server, data } = await renderFilledForm(['file:///a.jpg', 'file:///b.jpg']);
   const restoreRoute = server.setError('post', '/listings', 'unavailable');
   await pressControl('button', 'Publish');
-  await screen.findByText('Your draft is saved');
+  await screen.findByText('Not published, draft saved');
   const [firstKey, secondKey] = server.getRequests('post', '/listings')[0].body.photoKeys;
   restoreRoute();
 
@@ -147,8 +147,8 @@ test('keeps the draft while offline, and publishes on Retry when back online', a
   await setOnline(false);
 
   await pressControl('button', 'Publish');
-  await screen.findByText('Your draft is saved');
-  expect(screen.getByText(/your book stays a draft/)).toBeOnTheScreen();
+  await screen.findByText('Not published, draft saved');
+  expect(screen.getByText(/your book waits as a draft/)).toBeOnTheScreen();
   await setOnline(true);
   await pressControl('button', 'Retry');
 

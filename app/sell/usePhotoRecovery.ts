@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -13,15 +13,16 @@ export function usePhotoRecovery(): void {
   const navigation = useNavigation();
   const showError = useErrorToast();
 
-  useEffect(() => {
-    async function recoverPhotos() {
-      const wasEditing = await deleteEditPhotos(storage, photoFiles);
-      const recoveredPhotoUris = await photoPicker.takePendingPhotos();
-      // A photo picked for an edit shows another book than the draft.
-      if (recoveredPhotoUris.length > 0 && !wasEditing) {
-        navigation.navigate('Tabs', { screen: 'Sell', params: { recoveredPhotoUris } });
-      }
+  async function recoverPhotos() {
+    const wasEditing = await deleteEditPhotos(storage, photoFiles);
+    const recoveredPhotoUris = await photoPicker.takePendingPhotos();
+    // A photo picked for an edit shows another book than the draft.
+    if (recoveredPhotoUris.length > 0 && !wasEditing) {
+      navigation.navigate('Tabs', { screen: 'Sell', params: { recoveredPhotoUris } });
     }
-    recoverPhotos().catch(showError);
-  }, [navigation, photoFiles, photoPicker, showError, storage]);
+  }
+
+  // A later run would delete the files of an open edit.
+  const handleLaunch = useEffectEvent(() => void recoverPhotos().catch(showError));
+  useEffect(() => handleLaunch(), []);
 }

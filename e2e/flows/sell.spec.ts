@@ -70,7 +70,7 @@ test('a failed upload keeps the draft, and Retry publishes it', async ({ openApp
   await page.route('**/media', (route) => route.abort(), { times: 1 });
 
   await getButton(page, 'Publish').click();
-  await expect(page.getByText('Your draft is saved')).toBeVisible();
+  await expect(page.getByText('Not published, draft saved')).toBeVisible();
   await getButton(page, 'Retry').click();
 
   await expect(getButton(page, 'List another')).toBeVisible();
@@ -105,7 +105,7 @@ test('offline, a book stays a draft until it can be published', async ({ openApp
   await setServerReachable(page, false);
 
   await getButton(page, 'Publish').click();
-  await expect(page.getByText(/your book stays a draft/)).toBeVisible();
+  await expect(page.getByText(/your book waits as a draft/)).toBeVisible();
   await setServerReachable(page, true);
   await getButton(page, 'Retry').click();
 
