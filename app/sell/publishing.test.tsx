@@ -33,6 +33,7 @@ function loseFirstReply({ server, data }) {
 
 test('publishes normalized values, including a course that was never confirmed', async () => {
   const { server } = await renderFilledForm();
+  await enterText('Courses', 'bio181');
 
   await pressControl('button', 'Publish');
   await findListingScreen();
@@ -42,7 +43,7 @@ test('publishes normalized values, including a course that was never confirmed',
       clientId: expect.any(String),
       photoKeys: [expect.any(String)],
       title: 'Organic Chemistry',
-      courseCodes: ['CHM 113'],
+      courseCodes: ['CHM 113', 'BIO 181'],
       condition: 'good',
       priceDollars: 40,
     },

@@ -40,7 +40,7 @@ export async function fillRequiredFields() {
   await addLibraryPhotos();
   await screen.findByRole('button', { name: 'Remove photo 1' });
   await enterText('Title', 'Organic Chemistry');
-  await enterText('Courses', 'chm113');
+  await enterText('Courses', 'chm113 ');
   await pressControl('radio', 'Good');
   await enterText('Price', '$40');
 }

@@ -1,6 +1,7 @@
 import { expect, type OpenApp, openTab, restartApp, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/listingPage';
 import { setServerReachable } from '@/e2e/support/network';
-import { fillSellForm, getButton, getTextbox, scanBarcode } from '@/e2e/support/sellForm';
+import { fillSellForm, getTextbox, scanBarcode } from '@/e2e/support/sellForm';
 import { createCourseCode, createStudent, publishListing } from '@/e2e/support/students';
 import { readBody } from '@/lib/api/client';
 

@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from '@/e2e/support/listingPage';
 import { getPhotoPath } from '@/e2e/support/students';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getTextbox(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
