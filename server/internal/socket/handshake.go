@@ -100,5 +100,5 @@ func (h *Hub) openConnection(ctx context.Context, c *connection, token string) {
 	default:
 		c.close(websocket.CloseTryAgainLater)
 	}
-	go h.serveConnection(c, frameLimiter, pingInterval)
+	go h.serveConnection(c, frameLimiter)
 }

@@ -23,9 +23,8 @@ const (
 
 var pongFrame = encodeFrame(apitypes.PongEvent{Type: apitypes.PongEventTypePong})
 
-// serveConnection handles frames one at a time and pings once per interval. It removes the
-// connection when the socket fails or closes.
-func (h *Hub) serveConnection(c *connection, frameLimiter *rate.Limiter, interval time.Duration) {
+// serveConnection handles frames one at a time, and removes the connection when the socket ends.
+func (h *Hub) serveConnection(c *connection, frameLimiter *rate.Limiter) {
 	defer h.registry.remove(c)
 	defer c.release()
 	admitFrame := func() bool {
@@ -35,7 +34,7 @@ func (h *Hub) serveConnection(c *connection, frameLimiter *rate.Limiter, interva
 		return !c.isClosing()
 	}
 	// Only a pong extends the deadline, since it proves that the client reads.
-	extendDeadline := func() error { return c.socket.SetReadDeadline(time.Now().Add(maxMissedPongs * interval)) }
+	extendDeadline := func() error { return c.socket.SetReadDeadline(time.Now().Add(maxMissedPongs * pingInterval)) }
 	answerPing := c.socket.PingHandler()
 	c.socket.SetPingHandler(func(data string) error {
 		if !admitFrame() {
@@ -48,7 +47,7 @@ func (h *Hub) serveConnection(c *connection, frameLimiter *rate.Limiter, interva
 		return extendDeadline()
 	})
 	c.socket.SetReadLimit(maxFrameBytes)
-	h.schedulePing(c, interval)
+	h.schedulePing(c)
 
 	for err := extendDeadline(); err == nil; {
 		var frame []byte
@@ -61,13 +60,13 @@ func (h *Hub) serveConnection(c *connection, frameLimiter *rate.Limiter, interva
 	}
 }
 
-func (h *Hub) schedulePing(c *connection, interval time.Duration) {
-	time.AfterFunc(interval, func() {
+func (h *Hub) schedulePing(c *connection) {
+	time.AfterFunc(pingInterval, func() {
 		h.closeIfExpired(c)
 		if !c.isClosing() {
 			// A failed ping needs no handling: the read deadline ends the socket.
 			_ = c.socket.WriteControl(websocket.PingMessage, nil, time.Now().Add(writeTimeout))
-			h.schedulePing(c, interval)
+			h.schedulePing(c)
 		}
 	})
 }
