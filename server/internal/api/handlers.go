@@ -44,6 +44,5 @@ type Dependencies struct {
 
 // handlers implements the operations of openapi.yaml, in one file per feature.
 type handlers struct {
-	StrictServerInterface
 	Dependencies
 }
