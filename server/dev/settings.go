@@ -26,10 +26,12 @@ func loadSettings(smtpURL string) (devSettings, error) {
 	if err != nil {
 		return devSettings{}, fmt.Errorf("parse HTTP_ADDR: %w", err)
 	}
-	mediaDirectory, err := filepath.Abs("../.data/media")
+	// Every clone on a machine uses the same database, so they share its photos too.
+	cacheDirectory, err := os.UserCacheDir()
 	if err != nil {
 		return devSettings{}, err
 	}
+	mediaDirectory := filepath.Join(cacheDirectory, "dogear", "media")
 	bucketURL := url.URL{Scheme: "file", Path: filepath.ToSlash(mediaDirectory), RawQuery: "create_dir=true"}
 
 	environment := map[string]string{
