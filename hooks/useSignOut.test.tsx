@@ -3,8 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildConversation, VIEWER } from '@/dev/testing/builders';
-import { pressButton } from '@/dev/testing/pressButton';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 import { EMPTY_FORM_VALUES } from '@/lib/listingForm';
 import { saveDraft } from '@/services/draftStore';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { fillFields } from '@/dev/testing/accountActions';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp, renderApp } from '@/dev/testing/renderApp';
 
 const ACTIVATION_LINK = 'https://dogear.test/activate?token=abc';

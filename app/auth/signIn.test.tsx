@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, submitSignIn } from '@/dev/testing/accountActions';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp, renderApp } from '@/dev/testing/renderApp';
 
 const findBrowseTab = () => screen.findByRole('tab', { name: 'Browse', selected: true });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal, StatusBar } from 'react-native';
 
 import { buildConversation, buildListing, SELLER } from '@/dev/testing/builders';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { readQueryCache } from '@/dev/testing/readQueryCache';
 import { renderApp } from '@/dev/testing/renderApp';
 import type { Listing, Schemas } from '@/lib/api/types';

@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
 import { getCardTitles } from '@/dev/testing/listingGrid';
-import { pressButton } from '@/dev/testing/pressButton';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 import { fillRequiredFields, renderSellScreen } from '@/dev/testing/sellActions';
 import type { Listing } from '@/lib/api/types';

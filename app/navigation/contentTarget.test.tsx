@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { submitSignIn } from '@/dev/testing/accountActions';
 import { buildConversation, buildListing, buildMessage } from '@/dev/testing/builders';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 
 const MESSAGE_BODY = 'Is Tuesday good?';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillFields, submitSignIn } from '@/dev/testing/accountActions';
 import { buildConversation, buildListing, buildUser, VIEWER } from '@/dev/testing/builders';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp, renderApp } from '@/dev/testing/renderApp';
 
 type TestApp = ReturnType<typeof createTestApp>;

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
 import { findCard } from '@/dev/testing/listingGrid';
-import { pressButton } from '@/dev/testing/pressButton';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const BLOCK = {

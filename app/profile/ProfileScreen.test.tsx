@@ -4,7 +4,7 @@ import * as Linking from 'expo-linking';
 
 import { fillFields } from '@/dev/testing/accountActions';
 import { buildListing, buildUser, VIEWER } from '@/dev/testing/builders';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 
 async function openProfile(app = createTestApp()) {

@@ -2,8 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildConversation, buildListing, buildMessage, SELLER } from '@/dev/testing/builders';
 import { getCardTitles } from '@/dev/testing/listingGrid';
-import { pressButton } from '@/dev/testing/pressButton';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { readQueryCache } from '@/dev/testing/readQueryCache';
 import { renderApp } from '@/dev/testing/renderApp';
 

@@ -5,3 +5,7 @@ export async function pressControl(role: string, name: string | RegExp): Promise
   const control = (await screen.findAllByRole(role, { name })).at(-1)!;
   await act(async () => fireEvent.press(control));
 }
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}

@@ -2,13 +2,13 @@ import {
   createCredentials,
   fillFields,
   fillSignUp,
-  getButton,
   openMailLink,
   signOut,
   submitSignIn,
 } from '@/e2e/support/accountSteps';
 import { listMail, runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import {
   createConversation,
   createCourseCode,

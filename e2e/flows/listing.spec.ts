@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 
 import type { Page, Route } from '@playwright/test';
 
-import { getButton } from '@/e2e/support/accountSteps';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
 import { arrangeListing, openListing, pressDialogButton } from '@/e2e/support/listingPage';
+import { getButton } from '@/e2e/support/locators';
 import { createCourseCode, publishListing, updateListing } from '@/e2e/support/students';
 import { readBody } from '@/lib/api/client';
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, signOut, submitSignIn } from '@/e2e/support/accountSteps';
+import { signOut, submitSignIn } from '@/e2e/support/accountSteps';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, type OpenApp, restartApp, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import {
   createCourseCode,
   createStudent,

@@ -1,7 +1,7 @@
-import { getButton } from '@/e2e/support/accountSteps';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
 import { arrangeListing, openListing, pressDialogButton } from '@/e2e/support/listingPage';
+import { getButton } from '@/e2e/support/locators';
 import { createConversation, sendMessage } from '@/e2e/support/students';
 
 test('a blocked user cannot send, and their listings are hidden', async ({ openApp }) => {

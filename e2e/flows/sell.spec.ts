@@ -1,7 +1,7 @@
 import { expect, type OpenApp, openTab, restartApp, test } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/listingPage';
+import { getButton, getTextbox } from '@/e2e/support/locators';
 import { setServerReachable } from '@/e2e/support/network';
-import { fillSellForm, getTextbox, scanBarcode } from '@/e2e/support/sellForm';
+import { fillSellForm, scanBarcode } from '@/e2e/support/sellForm';
 import { createCourseCode, createStudent, publishListing } from '@/e2e/support/students';
 import { readBody } from '@/lib/api/client';
 

@@ -4,13 +4,13 @@ import {
   createCredentials,
   fillFields,
   fillSignUp,
-  getButton,
   openMailLink,
   submitSignIn,
 } from '@/e2e/support/accountSteps';
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import { setServerReachable } from '@/e2e/support/network';
 import { createStudent, publishListing } from '@/e2e/support/students';
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from '@/e2e/support/accountSteps';
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
 import { arrangeListing, openListing, pressDialogButton } from '@/e2e/support/listingPage';
+import { getButton } from '@/e2e/support/locators';
 import { setServerReachable } from '@/e2e/support/network';
 import {
   createStudent,

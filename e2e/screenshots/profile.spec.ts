@@ -1,7 +1,8 @@
-import { fillFields, getButton } from '@/e2e/support/accountSteps';
+import { fillFields } from '@/e2e/support/accountSteps';
 import addresses from '@/e2e/support/addresses';
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import { setServerReachable } from '@/e2e/support/network';
 import { createCourseCode, createStudent, signInStudent } from '@/e2e/support/students';
 

@@ -1,8 +1,8 @@
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { expect, type OpenApp, openTab, test } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/listingPage';
+import { getButton, getTextbox } from '@/e2e/support/locators';
 import { setServerReachable } from '@/e2e/support/network';
-import { addPhotos, fillSellForm, getTextbox, scanBarcode } from '@/e2e/support/sellForm';
+import { addPhotos, fillSellForm, scanBarcode } from '@/e2e/support/sellForm';
 import { createStudent, publishListing, updateListing } from '@/e2e/support/students';
 
 const OPTIONAL_SECTION = 'ISBN, authors, edition and notes';

@@ -1,7 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { waitForMailLink } from '@/e2e/support/devServer';
 import { openTab } from '@/e2e/support/fixtures';
+import { getButton, getTextbox } from '@/e2e/support/locators';
 import { createUsername } from '@/e2e/support/students';
 
 export interface Credentials {
@@ -13,14 +14,10 @@ export function createCredentials(): Credentials {
   return { email: `${createUsername()}@example.edu`, password: 'bookshelf42' };
 }
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Fills the inputs of the focused screen, keyed by label. */
 export async function fillFields(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
+    await getTextbox(page, name).fill(value);
   }
 }
 

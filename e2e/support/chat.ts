@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openTab } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import {
   createConversation,
   createStudent,
@@ -41,7 +42,7 @@ export function getHistoryText(page: Page, text: string | RegExp) {
 
 export async function sendText(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
 }
 
 /** The conversation's latest page as the server has it, oldest first. */

@@ -1,11 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from '@/e2e/support/listingPage';
+import { getButton, getTextbox } from '@/e2e/support/locators';
 import { getPhotoPath } from '@/e2e/support/students';
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function addPhotos(page: Page, photoNames = ['organic-chemistry']) {
   const removeButtons = page.getByRole('button', { name: /^Remove photo/ });

@@ -1,5 +1,0 @@
-import { pressControl } from '@/dev/testing/pressControl';
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return pressControl('button', name);
-}
