@@ -38,7 +38,7 @@ func (c Client) Call(ctx context.Context, method, path string, body, reply any) 
 			return err
 		}
 	}
-	return c.sendRequest(ctx, method, path, "application/json", &encoded, reply)
+	return c.sendRequest(ctx, method, path, "application/json", encoded.Bytes(), reply)
 }
 
 // UploadPhoto returns the key of the uploaded photo.
@@ -56,34 +56,37 @@ func (c Client) UploadPhoto(ctx context.Context, photo []byte) (string, error) {
 		return "", err
 	}
 	var upload apitypes.Upload
-	err = c.sendRequest(ctx, http.MethodPost, "/media", form.FormDataContentType(), &body, &upload)
+	err = c.sendRequest(ctx, http.MethodPost, "/media", form.FormDataContentType(), body.Bytes(), &upload)
 	return upload.Key, err
 }
 
-func (c Client) sendRequest(ctx context.Context, method, path, contentType string, body io.Reader, reply any) error {
-	request, err := http.NewRequestWithContext(ctx, method, c.BaseURL+path, body)
-	if err != nil {
+func (c Client) sendRequest(ctx context.Context, method, path, contentType string, body []byte, reply any) error {
+	content, err := c.Send(ctx, method, path, contentType, body)
+	if err != nil || reply == nil {
 		return err
+	}
+	return json.Unmarshal(content, reply)
+}
+
+// Send returns the undecoded body of the reply.
+func (c Client) Send(ctx context.Context, method, path, contentType string, body []byte) ([]byte, error) {
+	request, err := http.NewRequestWithContext(ctx, method, c.BaseURL+path, bytes.NewReader(body))
+	if err != nil {
+		return nil, err
 	}
 	request.Header.Set("Authorization", "Bearer "+c.Token)
 	request.Header.Set("Content-Type", contentType)
 	response, err := http.DefaultClient.Do(request)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	defer response.Body.Close()
 
 	content, err := io.ReadAll(response.Body)
-	switch {
-	case err != nil:
-		return err
-	case response.StatusCode >= http.StatusBadRequest:
-		return fmt.Errorf("%s %s: %w", method, path, &StatusError{response.StatusCode, string(content)})
-	case reply == nil:
-		return nil
-	default:
-		return json.Unmarshal(content, reply)
+	if err == nil && response.StatusCode >= http.StatusBadRequest {
+		return nil, fmt.Errorf("%s %s: %w", method, path, &StatusError{response.StatusCode, string(content)})
 	}
+	return content, err
 }
 
 // HasStatus reports whether err is a reply with status.
