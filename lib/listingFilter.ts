@@ -3,12 +3,13 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { flattenPages } from '@/lib/api/pagination';
 import type { ListingFilter } from '@/lib/api/queryKeys';
 import type { Listing, ListingPage, ListingSort } from '@/lib/api/types';
+import { isOpenStatus } from '@/lib/listingFormat';
 import { parseIsbn, toIsbn13 } from '@/lib/validation/isbn';
 import { toSingleLine } from '@/lib/validation/text';
 
 const MAX_QUERY_LENGTH = 120;
 
-export type ListingPages = InfiniteData<ListingPage>;
+export type ListingPages = InfiniteData<ListingPage, string | undefined>;
 
 /** The `q` parameter for typed text; undefined when the text is blank. */
 export function toSearchQuery(text: string): string | undefined {
@@ -61,6 +62,18 @@ export function insertListing(
     ...data,
     pages: data.pages.map((other) => (other === page ? { ...page, items } : other)),
   };
+}
+
+/** Filters and sorts `listings` as `GET /listings` would. Of two with one ID, the last is kept. */
+export function searchListings(listings: Listing[], filter: ListingFilter): Listing[] {
+  const compareBy = (sort: ListingSort, left: Listing, right: Listing) =>
+    getSortKey(left, sort) - getSortKey(right, sort);
+  return [...new Map(listings.map((listing) => [listing.id, listing])).values()]
+    .filter((listing) => isOpenStatus(listing.status) && matchesFilter(listing, filter))
+    .sort(
+      (left, right) =>
+        compareBy(filter.sort ?? 'newest', left, right) || compareBy('newest', left, right),
+    );
 }
 
 function getSortKey({ createdAt, priceDollars }: Listing, sort: ListingSort): number {

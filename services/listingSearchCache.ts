@@ -1,8 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { flattenPages } from '@/lib/api/pagination';
 import { type ListingFilter, queryKeys } from '@/lib/api/queryKeys';
 import type { CourseBook, Listing, Page } from '@/lib/api/types';
-import { insertListing, type ListingPages, matchesFilter } from '@/lib/listingFilter';
+import {
+  insertListing,
+  type ListingPages,
+  matchesFilter,
+  searchListings,
+} from '@/lib/listingFilter';
 import { toIsbn13 } from '@/lib/validation/isbn';
 import { runAfterFetch, updateQueriesWithReplay } from '@/services/updateQueries';
 
@@ -18,6 +24,22 @@ export function insertNewListing(queryClient: QueryClient, listing: Listing): vo
     predicate: ({ queryKey }) => (queryKey.at(-1) as ListingFilter).q !== undefined,
     refetchType: 'none',
   });
+}
+
+/** One page of the cached listings that match `filter`; undefined when there is none. */
+export function searchCachedListings(
+  queryClient: QueryClient,
+  filter: ListingFilter,
+): ListingPages | undefined {
+  const cachedListings = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.listingLists })
+    .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
+    .flatMap(({ state }) => flattenPages(state.data as ListingPages | undefined));
+  const items = searchListings(cachedListings, filter);
+  return items.length === 0
+    ? undefined
+    : { pages: [{ items, nextCursor: null, isApproximate: false }], pageParams: [undefined] };
 }
 
 /** Refetches only the book lists that count copies of `isbn`. */

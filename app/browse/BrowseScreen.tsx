@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { BrowseResults } from '@/app/browse/BrowseResults';
 import { CourseSuggestions } from '@/app/browse/search/CourseSuggestions';
@@ -42,6 +43,20 @@ export function BrowseScreen({ navigation, route }: BottomTabScreenProps<TabPara
   const handleBlur = useEffectEvent(() => isSearching && submitSearch(searchText));
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
+  // Browse is the first screen, so Android Back would otherwise close the app.
+  const canCancelSearch = useIsFocused() && (isSearching || searchText !== '');
+  const cancelSearch = useEffectEvent(() => submitSearch(''));
+  useEffect(() => {
+    if (!canCancelSearch) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      cancelSearch();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canCancelSearch]);
+
   return (
     <Screen edges={[]} statusBarStyle="light">
       <SearchHeader
@@ -59,7 +74,7 @@ export function BrowseScreen({ navigation, route }: BottomTabScreenProps<TabPara
         <CourseSuggestions text={searchText} onSelect={(course) => replaceFilter({ course })} />
       )}
       <View style={styles.body}>
-        <View aria-hidden={isHistoryVisible} style={styles.body}>
+        <View aria-hidden={isHistoryVisible} collapsable={false} style={styles.body}>
           <BrowseResults filter={filter} actions={actions} />
         </View>
         {isHistoryVisible && (

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildListing } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
@@ -70,6 +71,39 @@ describe('search', () => {
 
     expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
     expect(getCardTitles()).toEqual([]);
+  });
+
+  it('searches the cached books while offline', async () => {
+    const { setOnline } = await renderBrowse();
+    await setOnline(false);
+
+    await submitSearch('organic');
+
+    await waitFor(() => expect(getCardTitles()).toEqual(['Organic Chemistry']));
+    expect(screen.getByText('More books will load when you’re back online.')).toBeOnTheScreen();
+  });
+
+  it('replaces the matches of an offline search once back online', async () => {
+    const { data, setOnline } = await renderBrowse();
+    await setOnline(false);
+    await submitSearch('organic');
+    data.listings.push(buildListing({ title: 'Organic Synthesis' }));
+
+    await setOnline(true);
+
+    expect(await findCard('Organic Synthesis')).toBeOnTheScreen();
+  });
+
+  it('cancels on Android Back', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderBrowse();
+    await submitSearch('organic');
+    await waitFor(() => expect(getCardTitles()).toEqual(['Organic Chemistry']));
+
+    await act(async () => addListener.mock.lastCall?.[1]());
+
+    expect(getSearchField()).toHaveDisplayValue('');
+    expect(await findCard('Calculus')).toBeOnTheScreen();
   });
 
   it('puts close matches under their own heading', async () => {

@@ -46,8 +46,6 @@ export function ListingGrid({
   const { colors } = useTheme();
   const { isRefreshing, refresh, loadNextPage } = usePaging(query, queryKey);
   const isLoaded = query.data !== undefined && !query.isPlaceholderData;
-  // Offline, another filter's results would stay on screen indefinitely.
-  const visibleListings = query.isPlaceholderData && query.isPaused ? [] : listings;
 
   function renderEmptyContent() {
     if (isLoaded) {
@@ -64,7 +62,7 @@ export function ListingGrid({
   return (
     <FlashList
       ref={ref}
-      data={visibleListings}
+      data={listings}
       numColumns={COLUMN_COUNT}
       keyExtractor={(listing) => listing.id}
       renderItem={({ item }) => (
@@ -74,7 +72,7 @@ export function ListingGrid({
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View style={styles.empty}>{renderEmptyContent()}</View>}
-      ListFooterComponent={isLoaded ? <NextPageFooter query={query} /> : null}
+      ListFooterComponent={<NextPageFooter query={query} />}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

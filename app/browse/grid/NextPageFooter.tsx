@@ -10,7 +10,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }) {
   const isOnline = useIsOnline();
 
-  if (!query.hasNextPage) {
+  const isCachedSubset = !isOnline && query.isPlaceholderData;
+  if (!query.hasNextPage && !isCachedSubset) {
     return null;
   }
   if (!isOnline) {
