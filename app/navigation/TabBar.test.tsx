@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildConversation } from '@/dev/testing/builders';
+import { pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 
 it('starts on Browse', async () => {
@@ -12,7 +13,7 @@ it('starts on Browse', async () => {
 it('selects the pressed tab', async () => {
   await renderApp();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await pressControl('tab', 'Profile');
 
   expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
 });

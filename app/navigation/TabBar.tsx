@@ -3,13 +3,18 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabParamList } from '@/app/navigation/routes';
 import { TabButton } from '@/app/navigation/TabButton';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { spacing } from '@/constants/theme';
 import { useInbox } from '@/hooks/useInbox';
+
+/** iOS has no trait for `tablist`, and Android rejects `tabbar`. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+/** The home indicator leaves the top of its inset empty; Android's three buttons do not. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -24,9 +29,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={BAR_ROLE}
+      collapsable={false}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs) }]}
     >
       {state.routes.map(({ key, name }, index) => (
         <TabButton

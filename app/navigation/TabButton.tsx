@@ -34,6 +34,8 @@ export function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonP
       role="tab"
       aria-selected={isSelected}
       aria-label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
       onPress={onPress}
       style={styles.button}
     >
