@@ -2,12 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SELLER, VIEWER } from '@/dev/testing/builders';
+import { pressButton } from '@/dev/testing/pressButton';
 import { openConversation, renderConversation, sendText } from '@/dev/testing/renderConversation';
 
 type ChatApp = Awaited<ReturnType<typeof renderConversation>>;
 
-const pressButton = (name: string | RegExp) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const getReadRequests = ({ server }: ChatApp) =>
   server.getRequests('post', '/conversations/{id}/read').map(({ body }) => body);
 
@@ -202,6 +201,12 @@ describe('reading', () => {
 });
 
 describe('blocking', () => {
+  it('is not offered for a deleted user', async () => {
+    await renderConversation([{}], { sendRestriction: 'user_deleted' });
+
+    expect(screen.queryByRole('button', { name: 'Report or block' })).not.toBeOnTheScreen();
+  });
+
   it('returns to an empty Messages list after the user blocks', async () => {
     await renderConversation([{}]);
 

@@ -3,7 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { startOfToday } from 'date-fns/startOfToday';
 
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
-import { renderConversation } from '@/dev/testing/renderConversation';
+import { pressControl } from '@/dev/testing/pressControl';
+import { openConversation, renderConversation } from '@/dev/testing/renderConversation';
 
 const getDayAt = (dayOffset: number, hours: number) =>
   new Date(addDays(startOfToday(), dayOffset).setHours(hours, 30));
@@ -15,21 +16,16 @@ const PROPOSAL = {
   meetupState: 'proposed',
 } as const;
 
-async function press(role: 'button' | 'radio', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 describe('suggesting', () => {
   it('sends the chosen spot, day and time', async () => {
     const { data, device } = await renderConversation();
-    await press('button', 'Suggest meetup');
+    await pressControl('button', 'Suggest meetup');
 
-    await press('radio', 'Student Union');
-    await press('radio', 'Tomorrow');
-    await press('button', /^Time, /);
+    await pressControl('radio', 'Student Union');
+    await pressControl('radio', 'Tomorrow');
+    await pressControl('button', /^Time, /);
     await act(async () => device.pickDate(getDayAt(0, 14)));
-    await press('button', 'Send suggestion');
+    await pressControl('button', 'Send suggestion');
 
     expect(await screen.findByText('Waiting for Maya O. to answer')).toBeOnTheScreen();
     expect(data.messages).toMatchObject([PROPOSAL]);
@@ -38,13 +34,13 @@ describe('suggesting', () => {
   it('queues a typed spot and a picked date while offline', async () => {
     const app = await renderConversation();
     await app.setOnline(false);
-    await press('button', 'Suggest meetup');
+    await pressControl('button', 'Suggest meetup');
 
     const spotInput = await screen.findByLabelText('Another spot');
     await act(async () => fireEvent.changeText(spotInput, ' North  Quad '));
-    await press('radio', 'Other');
+    await pressControl('radio', 'Other');
     await act(async () => app.device.pickDate(getDayAt(10, 0)));
-    await press('button', 'Send suggestion');
+    await pressControl('button', 'Send suggestion');
     await screen.findByText('Pending');
     await app.setOnline(true);
 
@@ -56,12 +52,12 @@ describe('suggesting', () => {
 
   it('refuses a time that has passed', async () => {
     const { data, device } = await renderConversation();
-    await press('button', 'Suggest meetup');
+    await pressControl('button', 'Suggest meetup');
 
-    await press('radio', 'Today');
-    await press('button', /^Time, /);
+    await pressControl('radio', 'Today');
+    await pressControl('button', /^Time, /);
     await act(async () => device.pickDate(startOfToday()));
-    await press('button', 'Send suggestion');
+    await pressControl('button', 'Send suggestion');
 
     expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
     expect(data.messages).toEqual([]);
@@ -72,9 +68,9 @@ describe('answering', () => {
   it('pins an accepted meetup on Messages', async () => {
     await renderConversation([PROPOSAL]);
 
-    await press('button', 'Accept');
+    await pressControl('button', 'Accept');
     await screen.findByText('Meetup accepted');
-    await press('button', 'Back');
+    await pressControl('button', 'Back');
 
     expect(await screen.findByText('Tomorrow, 2:30 PM · Student Union')).toBeOnTheScreen();
     expect(screen.getByText('Meet Maya O. · bring $40')).toBeOnTheScreen();
@@ -83,7 +79,7 @@ describe('answering', () => {
   it('shows a declined meetup', async () => {
     await renderConversation([PROPOSAL]);
 
-    await press('button', 'Decline');
+    await pressControl('button', 'Decline');
 
     expect(await screen.findByText('Meetup declined')).toBeOnTheScreen();
   });
@@ -108,27 +104,52 @@ describe('closing the sale', () => {
     const roles = { sellerId: VIEWER.id, buyerId: SELLER.id };
     const app = await renderConversation([{}], { ...roles, listingId: listing.id, acceptedMeetup });
     app.data.listings.push(listing);
-    return () => app.server.getRequests('patch', '/listings/{id}').map(({ body }) => body);
+    const getPatches = () =>
+      app.server.getRequests('patch', '/listings/{id}').map(({ body }) => body);
+    return { ...app, getPatches };
   }
 
   it('reserves the book for this buyer with one tap', async () => {
-    const getPatches = await renderAsSeller();
+    const { getPatches } = await renderAsSeller();
 
-    await press('button', 'Reserve for Maya O.');
+    await pressControl('button', 'Reserve for Maya O.');
 
     expect(await screen.findByText('$40 · Reserved for Maya O.')).toBeOnTheScreen();
     expect(getPatches()).toEqual([{ status: 'reserved', reservedForId: SELLER.id }]);
   });
 
   it('asks the seller after the meetup whether the book sold', async () => {
-    const getPatches = await renderAsSeller(pastMeetup);
+    const { getPatches } = await renderAsSeller(pastMeetup);
 
-    await press('button', 'Mark sold');
-    await press('button', 'Yes, it sold');
+    await pressControl('button', 'Mark sold');
+    await pressControl('button', 'Yes, it sold');
 
     await screen.findByRole('button', { name: /^View listing.*Sold$/ });
     expect(screen.queryByText('Did the book sell?')).not.toBeOnTheScreen();
     expect(getPatches()).toEqual([{ status: 'sold' }]);
+  });
+
+  it('does not ask again after "Not yet"', async () => {
+    await renderAsSeller(pastMeetup);
+    await pressControl('button', 'Not yet');
+    await pressControl('button', 'Back');
+
+    await openConversation();
+
+    await screen.findByText('Hello');
+    expect(screen.queryByText('Did the book sell?')).not.toBeOnTheScreen();
+  });
+
+  it('asks again after a later meetup', async () => {
+    const app = await renderAsSeller(pastMeetup);
+    await pressControl('button', 'Not yet');
+    app.conversation.acceptedMeetup = { ...pastMeetup, messageId: 'later-id' };
+
+    act(() =>
+      app.server.emit({ type: 'conversation.updated', conversationId: app.conversation.id }),
+    );
+
+    expect(await screen.findByText('Did the book sell?')).toBeOnTheScreen();
   });
 
   it('does not ask before the meetup', async () => {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useConversationListingUpdate } from '@/app/chat/useConversationListingUpdate';
+import { useSoldPromptDismissal } from '@/app/chat/useSoldPromptDismissal';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
@@ -18,17 +19,30 @@ import { isOpenStatus } from '@/lib/listingFormat';
 
 /** Asks the seller, once the accepted meetup's time has passed, whether the book sold. */
 export function SoldPrompt({ conversation }: { conversation: Conversation }) {
-  const styles = useStyles();
   const { userId } = useAccount();
+  const { sellerId, listing, acceptedMeetup } = conversation;
+  const hasMet = useHasPassed(acceptedMeetup?.meetupAt);
+
+  if (!acceptedMeetup || !hasMet || sellerId !== userId || !isOpenStatus(listing.status)) {
+    return null;
+  }
+  return <SoldQuestion conversation={conversation} meetupMessageId={acceptedMeetup.messageId} />;
+}
+
+interface SoldQuestionProps {
+  conversation: Conversation;
+  meetupMessageId: string;
+}
+
+function SoldQuestion({ conversation, meetupMessageId }: SoldQuestionProps) {
+  const styles = useStyles();
   const { showToast } = useToast();
   const { updateStatus, isPending } = useConversationListingUpdate(conversation);
-  const [step, setStep] = useState<'asking' | 'confirming' | 'dismissed'>('asking');
+  const { isDismissed, dismissPrompt } = useSoldPromptDismissal(meetupMessageId);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [error, setError] = useState<string>();
-  const { sellerId, listing, acceptedMeetup } = conversation;
-  const isOwnOpenListing = sellerId === userId && isOpenStatus(listing.status);
-  const hasMet = useHasPassed(isOwnOpenListing ? acceptedMeetup?.meetupAt : undefined);
 
-  if (!hasMet || step === 'dismissed') {
+  if (isDismissed) {
     return null;
   }
 
@@ -48,17 +62,17 @@ export function SoldPrompt({ conversation }: { conversation: Conversation }) {
       <Text variant="bodySmall" weight="bold" color="onTint" style={styles.question}>
         Did the book sell?
       </Text>
-      <InlineAction label="Not yet" color="onTint" onPress={() => setStep('dismissed')} />
-      <Button size="small" label="Mark sold" onPress={() => setStep('confirming')} />
+      <InlineAction label="Not yet" color="onTint" onPress={dismissPrompt} />
+      <Button size="small" label="Mark sold" onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
-        isOpen={step === 'confirming'}
+        isOpen={isConfirming}
         title="Mark as sold?"
         message="It leaves Browse, and everyone who asked about it is told. You can’t undo this."
         confirmLabel="Yes, it sold"
         isLoading={isPending}
         error={error}
         onConfirm={markSold}
-        onCancel={() => setStep('asking')}
+        onCancel={() => setIsConfirming(false)}
       />
     </View>
   );

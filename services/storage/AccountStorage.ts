@@ -12,6 +12,7 @@ const STORAGE_KEYS = [
   'editPhotos.v1',
   'recentSearches.v1',
   'notificationPrompt.v1',
+  'dismissedSoldPrompts.v1',
 ] as const;
 
 export type StorageKey = (typeof STORAGE_KEYS)[number];
