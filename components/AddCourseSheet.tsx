@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/components/ui/useToast';
 import { useCourseSuggestions } from '@/hooks/useCourses';
 import { useNotificationPrompt } from '@/hooks/useNotificationPrompt';
-import { MAX_SAVED_COURSE_COUNT, useAddCourse, useSavedCourses } from '@/hooks/useSavedCourses';
+import { MAX_SAVED_COURSE_COUNT, useAddCourses, useSavedCourses } from '@/hooks/useSavedCourses';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { COURSE_CODE_ERROR, parseCourseCode } from '@/lib/validation/courseCode';
 
@@ -19,18 +19,18 @@ export const COURSE_LIMIT_MESSAGE = `You can save up to ${MAX_SAVED_COURSE_COUNT
 interface AddCourseSheetProps {
   isOpen: boolean;
   onClose(): void;
-  onAdded?(courseCode: string): void;
+  onAdded?(courseCodes: string[]): void;
 }
 
 export function AddCourseSheet({ isOpen, onClose, onAdded }: AddCourseSheetProps) {
   const { showToast } = useToast();
   const promptForNotifications = useNotificationPrompt();
 
-  function handleAdded(courseCode: string) {
+  function handleAdded(courseCodes: string[]) {
     onClose();
     playHaptic('success');
-    showToast(`${courseCode} saved`);
-    onAdded?.(courseCode);
+    showToast(`${courseCodes.join(', ')} saved`);
+    onAdded?.(courseCodes);
     promptForNotifications('course');
   }
 
@@ -41,32 +41,44 @@ export function AddCourseSheet({ isOpen, onClose, onAdded }: AddCourseSheetProps
   );
 }
 
-function AddCourseForm({ onAdded, onClose }: Required<Omit<AddCourseSheetProps, 'isOpen'>>) {
+interface AddCourseFormProps {
+  onAdded(courseCodes: string[]): void;
+  onClose(): void;
+}
+
+function AddCourseForm({ onAdded, onClose }: AddCourseFormProps) {
   const { savedCourses, isAtLimit } = useSavedCourses();
-  const addCourse = useAddCourse();
+  const addCourses = useAddCourses();
   const form = useFormik({
-    initialValues: { code: '' },
-    onSubmit: ({ code }) => saveCourse(code),
+    initialValues: { text: '' },
+    onSubmit: ({ text }) => saveCourses(text.split(',')),
   });
-  const suggestions = useCourseSuggestions(form.values.code).filter(
+  const entries = form.values.text.split(',');
+  const suggestions = useCourseSuggestions(entries.at(-1) ?? '').filter(
     (code) => !savedCourses.includes(code),
   );
 
-  function saveCourse(input: string) {
-    const code = parseCourseCode(input);
-    if (code === null) {
-      form.setFieldError('code', COURSE_CODE_ERROR);
-    } else if (savedCourses.includes(code)) {
-      form.setFieldError('code', `${code} is already saved`);
+  function saveCourses(inputs: string[]) {
+    const showError = (message: string) => form.setFieldError('text', message);
+    const codes = inputs.filter((input) => input.trim() !== '').map(parseCourseCode);
+    if (codes.length === 0 || !codes.every((code) => code !== null)) {
+      showError(COURSE_CODE_ERROR);
+      return;
+    }
+    const newCodes = [...new Set(codes)].filter((code) => !savedCourses.includes(code));
+    if (newCodes.length === 0) {
+      showError(`You’ve already saved ${codes.join(', ')}`);
+    } else if (savedCourses.length + newCodes.length > MAX_SAVED_COURSE_COUNT) {
+      showError(COURSE_LIMIT_MESSAGE);
     } else {
-      addCourse.mutate(code, {
-        onSuccess: () => onAdded(code),
-        onError: (error) => form.setFieldError('code', getErrorMessage(error)),
+      addCourses.mutate(newCodes, {
+        onSuccess: () => onAdded(newCodes),
+        onError: (error) => showError(getErrorMessage(error)),
       });
     }
   }
 
-  if (isAtLimit && addCourse.isIdle) {
+  if (isAtLimit && addCourses.isIdle) {
     return (
       <>
         <Notice message={COURSE_LIMIT_MESSAGE} />
@@ -79,15 +91,15 @@ function AddCourseForm({ onAdded, onClose }: Required<Omit<AddCourseSheetProps, 
     <>
       <TextField
         label="Course code"
-        placeholder="CHM 113"
-        hint="We’ll tell you when someone lists a book for it."
+        placeholder="CHM 113, MAT 265"
+        hint="Separate several with commas. We’ll tell you when someone lists a book for them."
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
         submitBehavior="submit"
-        value={form.values.code}
-        error={form.errors.code}
-        onChangeText={form.handleChange('code')}
+        value={form.values.text}
+        error={form.errors.text}
+        onChangeText={form.handleChange('text')}
         onSubmitEditing={() => form.handleSubmit()}
       />
       {suggestions.length > 0 && (
@@ -98,13 +110,13 @@ function AddCourseForm({ onAdded, onClose }: Required<Omit<AddCourseSheetProps, 
               icon="add"
               label={code}
               aria-label={`Add ${code}`}
-              isDisabled={addCourse.isPending}
-              onPress={() => saveCourse(code)}
+              isDisabled={addCourses.isPending}
+              onPress={() => saveCourses([...entries.slice(0, -1), code])}
             />
           ))}
         </ChipGroup>
       )}
-      <Button label="Save course" isLoading={addCourse.isPending} onPress={form.handleSubmit} />
+      <Button label="Save course" isLoading={addCourses.isPending} onPress={form.handleSubmit} />
     </>
   );
 }

@@ -12,23 +12,23 @@ export function useSavedCourses() {
   return { savedCourses, isAtLimit: savedCourses.length >= MAX_SAVED_COURSE_COUNT };
 }
 
-/** The mutation's variable is a normalized course code. */
-export function useAddCourse() {
-  return useSavedCoursesMutation((codes, code) => [...new Set([...codes, code])]);
+/** The mutation's variable is a list of normalized course codes. */
+export function useAddCourses() {
+  return useSavedCoursesMutation((codes, added: string[]) => [...new Set([...codes, ...added])]);
 }
 
 export function useRemoveCourse() {
-  return useSavedCoursesMutation((codes, code) => codes.filter((saved) => saved !== code));
+  return useSavedCoursesMutation((codes, code: string) => codes.filter((saved) => saved !== code));
 }
 
-function useSavedCoursesMutation(update: (codes: string[], code: string) => string[]) {
+function useSavedCoursesMutation<Change>(update: (codes: string[], change: Change) => string[]) {
   const { api, queryClient } = useAccount();
   return useMutation({
     scope: { id: 'me' },
-    async mutationFn(code: string) {
+    async mutationFn(change: Change) {
       // PATCH replaces the list, and the cached one may lack a course saved on another device.
       const { savedCourses } = await readBody(api.GET('/me'));
-      return readBody(api.PATCH('/me', { body: { savedCourses: update(savedCourses, code) } }));
+      return readBody(api.PATCH('/me', { body: { savedCourses: update(savedCourses, change) } }));
     },
     onSuccess: (user) => queryClient.setQueryData(queryKeys.me, user),
   });

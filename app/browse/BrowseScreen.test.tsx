@@ -115,11 +115,33 @@ describe('courses', () => {
     await waitFor(() => expect(data.me.savedCourses).toEqual(['BIO 181', 'CHM 113']));
   });
 
-  it('refuses a malformed course code with an example', async () => {
+  it('saves several courses that are separated by commas', async () => {
+    const { data } = await renderApp({ me: buildUser({ savedCourses: ['BIO 181'] }) });
+    await pressControl('button', 'Add course');
+
+    fireEvent.changeText(await screen.findByLabelText('Course code'), 'chm113, bio 181,MAT 265,');
+    await pressControl('button', 'Save course');
+
+    expect(await screen.findByText('CHM 113, MAT 265 saved')).toBeOnTheScreen();
+    expect(data.me.savedCourses).toEqual(['BIO 181', 'CHM 113', 'MAT 265']);
+  });
+
+  it('refuses a list of courses that would exceed the limit', async () => {
+    const savedCourses = Array.from({ length: 9 }, (_, index) => `CHM 10${index}`);
+    await renderApp({ me: buildUser({ savedCourses }) });
+    await pressControl('button', 'Add course');
+
+    fireEvent.changeText(await screen.findByLabelText('Course code'), 'BIO 181, MAT 265');
+    await pressControl('button', 'Save course');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/up to 10 courses/);
+  });
+
+  it.each(['CHM 1130', 'MAT 265, C 113', ','])('refuses %j with an example', async (text) => {
     await renderApp();
     await pressControl('button', 'Add course');
 
-    fireEvent.changeText(await screen.findByLabelText('Course code'), 'CHM 1130');
+    fireEvent.changeText(await screen.findByLabelText('Course code'), text);
     await pressControl('button', 'Save course');
 
     expect(await screen.findByText('Use a course code like CHM 113')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useMe, useUpdateMe } from '@/hooks/useMe';
 import { useNotificationPrompt } from '@/hooks/useNotificationPrompt';
-import { useAddCourse, useSavedCourses } from '@/hooks/useSavedCourses';
+import { useAddCourses, useSavedCourses } from '@/hooks/useSavedCourses';
 
 interface EmptyCourseStateProps {
   course: string;
@@ -19,7 +19,7 @@ interface EmptyCourseStateProps {
 export function EmptyCourseState({ course, title, exitAction }: EmptyCourseStateProps) {
   const { savedCourses, isAtLimit } = useSavedCourses();
   const areAlertsOff = useMe().data?.notifyCourseAlerts === false;
-  const addCourse = useAddCourse();
+  const addCourses = useAddCourses();
   const updateMe = useUpdateMe();
   const promptForNotifications = useNotificationPrompt();
   const { showToast } = useToast();
@@ -63,8 +63,8 @@ export function EmptyCourseState({ course, title, exitAction }: EmptyCourseState
       action: {
         label: 'Save course and alert me',
         icon: 'notifications-outline',
-        isLoading: addCourse.isPending,
-        onPress: () => addCourse.mutate(course, createCallbacks(`${course} saved`)),
+        isLoading: addCourses.isPending,
+        onPress: () => addCourses.mutate([course], createCallbacks(`${course} saved`)),
       },
     };
   }

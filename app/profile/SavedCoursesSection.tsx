@@ -8,7 +8,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import {
   MAX_SAVED_COURSE_COUNT,
-  useAddCourse,
+  useAddCourses,
   useRemoveCourse,
   useSavedCourses,
 } from '@/hooks/useSavedCourses';
@@ -26,14 +26,17 @@ export function SavedCoursesSection() {
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
   const { savedCourses, isAtLimit } = useSavedCourses();
-  const addCourse = useAddCourse();
+  const addCourses = useAddCourses();
   const removeCourse = useRemoveCourse();
   const [isAdding, setIsAdding] = useState(false);
 
   async function removeWithUndo(code: string) {
     await removeCourse.mutateAsync(code);
     showToast(`${code} removed`, {
-      action: { label: 'Undo', onPress: () => addCourse.mutate(code, { onError: showErrorToast }) },
+      action: {
+        label: 'Undo',
+        onPress: () => addCourses.mutate([code], { onError: showErrorToast }),
+      },
     });
   }
 

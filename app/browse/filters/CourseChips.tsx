@@ -46,7 +46,7 @@ export function CourseChips({ selectedCourse, onSelect }: CourseChipsProps) {
       <AddCourseSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onAdded={onSelect}
+        onAdded={([firstCourse]) => onSelect(firstCourse)}
       />
     </View>
   );
