@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import {
   filterByCourse,
@@ -9,7 +9,7 @@ import {
 } from '@/e2e/support/browse';
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { expect, type OpenApp, test } from '@/e2e/support/fixtures';
-import { setServerReachable } from '@/e2e/support/network';
+import { failRequest, setServerReachable, stallRequests } from '@/e2e/support/network';
 import {
   createCourseCode,
   createStudent,
@@ -22,9 +22,6 @@ import type { ListingPage } from '@/lib/api/types';
 
 const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
-
-const failRequest = (route: Route) =>
-  route.fulfill({ status: 500, json: { code: 'internal', message: 'internal' } });
 
 async function openBrowse(openApp: OpenApp, student?: Student) {
   const page = await openApp({ student: student ?? (await signInStudent('alex')) });
@@ -113,6 +110,11 @@ test('loading, errors and offline', async ({ openApp }) => {
   await setServerReachable(page, false);
   await expect(page.getByText('Offline – showing saved results')).toBeVisible();
   await captureScreen(page, 'browse-offline');
+  await searchBooks(page, 'biology');
+  await captureScreen(page, 'browse-offline-search');
+  await searchBooks(page, 'zymurgy');
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'browse-offline-empty');
 });
 
 test('Saved books', async ({ openApp }) => {
@@ -120,6 +122,43 @@ test('Saved books', async ({ openApp }) => {
   await clickButton(page, 'Saved books');
   await expect(page.getByRole('heading', { name: 'Saved books' })).toBeVisible();
   await captureScreen(page, 'saved-books');
+  await setServerReachable(page, false);
+  await expect(page.getByText('Offline – showing saved results').last()).toBeVisible();
+  await captureScreen(page, 'saved-books-offline');
+});
+
+test('Saved books while loading and after an error', async ({ openApp }) => {
+  const page = await openBrowse(openApp);
+  const failRequests = await stallRequests(page, '**/me/saved-listings');
+  await clickButton(page, 'Saved books');
+  await captureScreen(page, 'saved-books-loading', { isAnimated: true });
+
+  failRequests();
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'saved-books-error');
+});
+
+test('a seller while loading, after an error, without books and offline', async ({ openApp }) => {
+  const seller = await createStudent('Noor H.');
+  const listing = await publishListing(seller);
+  const page = await openApp({ student: await createStudent('Bea B.'), path: `/l/${listing.id}` });
+  const failRequests = await stallRequests(page, /\/users\/|sellerId=/);
+  await clickButton(page, /Noor H/);
+  await captureScreen(page, 'seller-loading', { isAnimated: true });
+
+  failRequests();
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await captureScreen(page, 'seller-error');
+
+  await page.unroute(/\/users\/|sellerId=/);
+  await updateListing(seller, listing.id, { status: 'sold' });
+  await clickButton(page, 'Retry');
+  await expect(page.getByText('Nothing for sale right now')).toBeVisible();
+  await captureScreen(page, 'seller-empty');
+
+  await setServerReachable(page, false);
+  await expect(page.getByText('Offline – showing saved results').last()).toBeVisible();
+  await captureScreen(page, 'seller-offline');
 });
 
 test('the New books pill and a seller with long content', async ({ openApp }) => {

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen } from '@/e2e/support/captureScreen';
 import {
   createChat,
@@ -10,21 +8,12 @@ import {
 } from '@/e2e/support/chat';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, test } from '@/e2e/support/fixtures';
-import { setServerReachable } from '@/e2e/support/network';
+import { setServerReachable, stallRequests } from '@/e2e/support/network';
 import { createStudent, sendMessage, signInStudent, updateListing } from '@/e2e/support/students';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelstein';
-const INTERNAL_ERROR = { status: 500, json: { code: 'internal', message: 'internal' } };
 
 const getTimeInHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
-
-/** Returns a function that fails the stalled requests and all later ones. */
-async function stallRequests(page: Page, urlPattern: string) {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(urlPattern, (route) => failure.then(() => route.fulfill(INTERNAL_ERROR)));
-  return failRequests;
-}
 
 test('Messages and a conversation of a demo student', async ({ openApp }) => {
   const page = await openApp({ student: await signInStudent('alex') });

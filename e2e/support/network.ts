@@ -1,4 +1,4 @@
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { Page, Route, WebSocketRoute } from '@playwright/test';
 
 import addresses from '@/e2e/support/addresses';
 
@@ -41,4 +41,16 @@ export async function setServerReachable(page: Page, isReachable: boolean): Prom
   } else {
     await Promise.all(state.sockets.splice(0).map((socket) => socket.close()));
   }
+}
+
+export function failRequest(route: Route): Promise<void> {
+  return route.fulfill({ status: 500, json: { code: 'internal', message: 'internal' } });
+}
+
+/** Returns a function that fails the stalled requests and all later ones. */
+export async function stallRequests(page: Page, urlPattern: string | RegExp) {
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(urlPattern, (route) => failure.then(() => failRequest(route)));
+  return failRequests;
 }
