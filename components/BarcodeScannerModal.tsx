@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { Modal } from 'react-native';
 
 import { BarcodeViewfinder } from '@/components/BarcodeViewfinder';
 import { PermissionSheet } from '@/components/PermissionSheet';
 import { playHaptic } from '@/components/ui/haptics';
+import { ScreenModal } from '@/components/ui/ScreenModal';
 import { useServices } from '@/context/ServicesContext';
 import { parseIsbn } from '@/lib/validation/isbn';
 import type { PermissionStatus } from '@/services/device/types';
@@ -66,15 +66,10 @@ function OpenScanner({ onClose, onIsbn }: Omit<BarcodeScannerModalProps, 'isOpen
   }
   // Not animated: iOS cannot present anything during a dismissal animation.
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Scan barcode"
-      onRequestClose={onClose}
-    >
+    <ScreenModal label="Scan barcode" onClose={onClose}>
       <BarcodeViewfinder isRejected={isRejected} onClose={onClose}>
         <barcodeScanner.Camera onScan={handleScan} />
       </BarcodeViewfinder>
-    </Modal>
+    </ScreenModal>
   );
 }

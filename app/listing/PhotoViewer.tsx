@@ -1,12 +1,13 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Gallery, { type RenderItemInfo } from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
+import { ScreenModal } from '@/components/ui/ScreenModal';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { getPhotoUrl, getThumbnailUrl } from '@/lib/api/photoUrls';
@@ -42,14 +43,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerPro
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photos"
-      onRequestClose={closeViewer}
-    >
+    <ScreenModal transparent animationType="fade" label="Photos" onClose={closeViewer}>
       <StatusBar style="light" />
       <View onAccessibilityEscape={closeViewer} style={styles.viewer}>
         <Gallery
@@ -66,7 +60,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerPro
           )}
         </View>
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }
 

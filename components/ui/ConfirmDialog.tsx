@@ -1,10 +1,11 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Notice } from '@/components/ui/Notice';
+import { ScreenModal } from '@/components/ui/ScreenModal';
 import { Text } from '@/components/ui/Text';
 import { durations, radii, shadows, spacing } from '@/constants/theme';
 
@@ -49,13 +50,7 @@ export function ConfirmDialog({
 
   // The modal itself is not animated: iOS cannot present anything during a dismissal animation.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={requestCancel}
-    >
+    <ScreenModal transparent label={title} onClose={requestCancel}>
       <Animated.View
         entering={FadeIn.duration(durations.fast)}
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -83,7 +78,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Animated.View>
-    </Modal>
+    </ScreenModal>
   );
 }
 
