@@ -32,6 +32,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats "CHM 113 book list" or "CHM 113, CHM 114 and CHM 116 book lists". */
+export function formatBookLists(courseCodes: string[]): string {
+  const lastCode = courseCodes.at(-1);
+  return courseCodes.length === 1
+    ? `${lastCode} book list`
+    : `${courseCodes.slice(0, -1).join(', ')} and ${lastCode} book lists`;
+}
+
 export function isOpenStatus(status: ListingStatus): boolean {
   return status === 'active' || status === 'reserved';
 }

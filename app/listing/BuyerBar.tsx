@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useBrowseCourse } from '@/app/listing/useBrowseCourse';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,15 +10,11 @@ import { useToggleSaved } from '@/hooks/useSavedListings';
 import type { Listing } from '@/lib/api/types';
 
 export function BuyerBar({ listing }: { listing: Listing }) {
-  const navigation = useNavigation();
+  const browseCourse = useBrowseCourse();
   const toggleSaved = useToggleSaved();
   const { mutate: openConversation, isPending } = useOpenConversation();
   const isSold = listing.status === 'sold';
   const [course] = listing.courseCodes;
-
-  function browseCourse() {
-    navigation.navigate('Tabs', { screen: 'Browse', params: { course } }, { pop: true });
-  }
 
   return (
     <BottomBar style={styles.bar}>
@@ -32,7 +28,11 @@ export function BuyerBar({ listing }: { listing: Listing }) {
         />
       )}
       {isSold ? (
-        <Button label={`More ${course} books`} onPress={browseCourse} style={styles.action} />
+        <Button
+          label={`More ${course} books`}
+          onPress={() => browseCourse(course)}
+          style={styles.action}
+        />
       ) : (
         <Button
           icon="chatbubble-outline"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BookListNotices } from '@/app/listing/BookListNotices';
+import { BookListStatus } from '@/app/listing/BookListStatus';
 import { BuyerBar } from '@/app/listing/BuyerBar';
 import { ListingFacts } from '@/app/listing/ListingFacts';
 import { HEADER_HEIGHT, ListingHeader } from '@/app/listing/ListingHeader';
@@ -57,7 +57,10 @@ export function ListingDetail({ listing, ownerActions, isJustPublished }: Listin
           setIsPhotoHidden(nativeEvent.contentOffset.y > photoHiddenOffset)
         }
       >
-        <PhotoCarousel key={listing.photoKeys.join()} photoKeys={listing.photoKeys} />
+        {/* `details` arrive after the first render, so they overlay the photo or come last. */}
+        <PhotoCarousel key={listing.photoKeys.join()} photoKeys={listing.photoKeys}>
+          <BookListStatus matches={listing.details?.bookListMatches ?? []} />
+        </PhotoCarousel>
         <ListingPanel>
           <StatusNotice listing={listing} isOwner={isOwner} isJustPublished={isJustPublished} />
           <ListingHeading listing={listing} isOwner={isOwner} />
@@ -72,8 +75,6 @@ export function ListingDetail({ listing, ownerActions, isJustPublished }: Listin
             icon="shield-checkmark"
             message="Meet in a public campus spot. Pay in cash on handover."
           />
-          {/* `details` arrive after the first render, so they come last and move nothing. */}
-          <BookListNotices matches={listing.details?.bookListMatches ?? []} />
           <OtherCopies copies={listing.details?.otherCopies ?? []} />
         </ListingPanel>
       </ScrollView>

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useBrowseCourse } from '@/app/listing/useBrowseCourse';
 import { ListingPrice } from '@/components/ListingPrice';
 import { Badge } from '@/components/ui/Badge';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -10,12 +10,8 @@ import type { Listing } from '@/lib/api/types';
 import { formatTimeAgo } from '@/lib/dateFormat';
 
 export function ListingHeading({ listing, isOwner }: { listing: Listing; isOwner: boolean }) {
-  const navigation = useNavigation();
+  const browseCourse = useBrowseCourse();
   const age = formatTimeAgo(listing.createdAt);
-
-  function browseCourse(course: string) {
-    navigation.navigate('Tabs', { screen: 'Browse', params: { course } }, { pop: true });
-  }
 
   return (
     <View style={styles.heading}>

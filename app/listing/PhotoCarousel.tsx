@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PANEL_OVERLAP, usePhotoSize } from '@/app/listing/photoLayout';
@@ -7,7 +7,13 @@ import { ListingPhoto } from '@/components/ListingPhoto';
 import { Badge } from '@/components/ui/Badge';
 import { spacing } from '@/constants/theme';
 
-export function PhotoCarousel({ photoKeys }: { photoKeys: string[] }) {
+interface PhotoCarouselProps {
+  photoKeys: string[];
+  /** Lies over the lower left corner of the photos. */
+  children: ReactNode;
+}
+
+export function PhotoCarousel({ photoKeys, children }: PhotoCarouselProps) {
   const size = usePhotoSize();
   const scrollRef = useRef<ScrollView>(null);
   const [visibleIndex, setVisibleIndex] = useState(0);
@@ -42,13 +48,12 @@ export function PhotoCarousel({ photoKeys }: { photoKeys: string[] }) {
           </Pressable>
         ))}
       </ScrollView>
-      {photoKeys.length > 1 && (
-        <Badge
-          tone="brand"
-          label={`${visibleIndex + 1} / ${photoKeys.length}`}
-          style={styles.counter}
-        />
-      )}
+      <View style={styles.overlay}>
+        <View style={styles.labels}>{children}</View>
+        {photoKeys.length > 1 && (
+          <Badge tone="brand" label={`${visibleIndex + 1} / ${photoKeys.length}`} />
+        )}
+      </View>
       {zoomedIndex !== null && (
         <PhotoViewer photoKeys={photoKeys} initialIndex={zoomedIndex} onClose={closeViewer} />
       )}
@@ -57,10 +62,15 @@ export function PhotoCarousel({ photoKeys }: { photoKeys: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  counter: {
+  overlay: {
     position: 'absolute',
     right: spacing.lg,
     bottom: PANEL_OVERLAP + spacing.md,
+    left: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
     pointerEvents: 'none',
   },
+  labels: { flex: 1, alignItems: 'flex-start', gap: 6 },
 });

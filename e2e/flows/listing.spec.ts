@@ -144,7 +144,7 @@ test('a listing says which book lists have its ISBN', async ({ openApp }) => {
   const page = await openListing(openApp, buyer, listing);
 
   await expect(page.getByText(`On the ${matchingCourse} book list`, { exact: true })).toBeVisible();
-  await expect(page.getByText(`This ISBN isn’t on the ${otherCourse} book list.`)).toBeVisible();
+  await expect(page.getByText(`Not on the ${otherCourse} book list`)).toBeVisible();
 });
 
 test('a shared link opens the listing only after sign-in', async ({ openApp }) => {
