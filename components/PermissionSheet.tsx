@@ -1,9 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Sheet } from '@/components/ui/Sheet';
-import { spacing } from '@/constants/theme';
+import { PromptSheet } from '@/components/ui/PromptSheet';
 import { useServices } from '@/context/ServicesContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import type { PhotoSource } from '@/services/device/types';
@@ -24,7 +19,6 @@ interface PermissionSheetProps {
 export function PermissionSheet({ source, message, onClose }: PermissionSheetProps) {
   const { openSettings } = useServices();
   const showError = useErrorToast();
-  const { icon, title } = HEADINGS[source];
 
   function handleOpenSettings() {
     onClose();
@@ -32,17 +26,11 @@ export function PermissionSheet({ source, message, onClose }: PermissionSheetPro
   }
 
   return (
-    <Sheet isOpen isTitleHidden title={title} onClose={onClose}>
-      <EmptyState icon={icon} title={title} message={message} style={styles.explanation} />
-      <View style={styles.actions}>
-        <Button label="Open Settings" onPress={handleOpenSettings} />
-        <Button variant="ghost" label="Not now" onPress={onClose} />
-      </View>
-    </Sheet>
+    <PromptSheet
+      {...HEADINGS[source]}
+      message={message}
+      action={{ label: 'Open Settings', onPress: handleOpenSettings }}
+      onClose={onClose}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: 0 },
-  actions: { gap: spacing.xs },
-});

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import type { IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -24,12 +24,10 @@ export function AuthStatusLayout({ children, ...status }: AuthStatusLayoutProps)
   return (
     <Screen>
       <ScreenHeader onBack={navigation.goBack} />
-      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      <FullHeightScrollView>
         <EmptyState {...status} />
         <BottomBar hasDivider={false}>{children}</BottomBar>
-      </ScrollView>
+      </FullHeightScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

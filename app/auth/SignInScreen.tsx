@@ -21,8 +21,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { universityDomain } = useServices().config;
   const signIn = useSignIn();
   const passwordRef = useRef<TextInput>(null);
+  const { email: knownEmail, completedStep } = route.params ?? {};
   const form = useAuthForm({
-    initialValues: { email: route.params?.email ?? '', password: '' },
+    initialValues: { email: knownEmail ?? '', password: '' },
     schema: createSignInSchema(universityDomain),
     onSubmit: signIn.mutateAsync,
   });
@@ -35,7 +36,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   return (
     <AuthFormLayout
       form={form}
-      title="Welcome back"
+      title={completedStep === 'activation' ? 'Welcome to Dogear' : 'Welcome back'}
       subtitle="Sign in with your university e-mail."
       submitLabel="Sign in"
       isErrorHandled={isWrongPassword || isUnactivated || isSuspended}
@@ -46,7 +47,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           <ResendButton request={{ email, purpose: 'activation' }} />
         </>
       ) : (
-        <SignInNotice completedStep={route.params?.completedStep} isSuspended={isSuspended} />
+        <SignInNotice completedStep={completedStep} isSuspended={isSuspended} />
       )}
       <EmailField error={fieldErrors.email} onSubmitEditing={() => passwordRef.current?.focus()} />
       <FormTextField
@@ -56,6 +57,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         icon="lock-closed-outline"
         isPassword
         error={isWrongPassword ? getErrorMessage(error) : fieldErrors.password}
+        autoFocus={knownEmail !== undefined}
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={form.submitForm}

@@ -1,5 +1,3 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { ListingDetail } from '@/app/listing/ListingDetail';
 import { ListingSkeleton } from '@/app/listing/ListingSkeleton';
 import { useOwnerActions } from '@/app/listing/useOwnerActions';
@@ -7,6 +5,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryFallback } from '@/components/QueryFallback';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useListing } from '@/hooks/useListing';
@@ -40,7 +39,7 @@ export function ListingScreen({ navigation, route }: ScreenProps<'Listing'>) {
   return (
     <Screen>
       <ScreenHeader onBack={navigation.goBack} />
-      <ScrollView contentContainerStyle={styles.state}>
+      <FullHeightScrollView>
         {isUnavailable ? (
           <EmptyState
             icon="book-outline"
@@ -54,9 +53,7 @@ export function ListingScreen({ navigation, route }: ScreenProps<'Listing'>) {
         ) : (
           <QueryFallback query={query} skeleton={null} />
         )}
-      </ScrollView>
+      </FullHeightScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ state: { flexGrow: 1 } });

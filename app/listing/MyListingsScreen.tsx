@@ -1,10 +1,11 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MyListingList } from '@/app/listing/MyListingList';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -22,7 +23,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
       {query.data?.listings.length ? (
         <MyListingList query={query} />
       ) : (
-        <ScrollView contentContainerStyle={styles.state}>
+        <FullHeightScrollView>
           {query.data ? (
             <EmptyState
               icon="albums-outline"
@@ -37,7 +38,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
           ) : (
             <QueryFallback query={query} skeleton={<MyListingsSkeleton />} />
           )}
-        </ScrollView>
+        </FullHeightScrollView>
       )}
     </Screen>
   );
@@ -55,6 +56,5 @@ function MyListingsSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1 },
   skeleton: { gap: 10, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

@@ -1,9 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Sheet } from '@/components/ui/Sheet';
-import { spacing } from '@/constants/theme';
+import { PromptSheet } from '@/components/ui/PromptSheet';
 import { useNotificationStore } from '@/context/NotificationContext';
 import { useStore } from '@/context/useStore';
 import type { PromptReason } from '@/services/NotificationStore';
@@ -35,19 +30,12 @@ export function NotificationPromptSheet() {
     return null;
   }
 
-  const texts = PROMPT_TEXTS[promptReason];
   return (
-    <Sheet isOpen isTitleHidden title={texts.title} onClose={store.closePrompt}>
-      <EmptyState icon="notifications-outline" {...texts} style={styles.explanation} />
-      <View style={styles.actions}>
-        <Button label="Turn on notifications" onPress={store.requestPermission} />
-        <Button label="Not now" variant="ghost" onPress={store.closePrompt} />
-      </View>
-    </Sheet>
+    <PromptSheet
+      {...PROMPT_TEXTS[promptReason]}
+      icon="notifications-outline"
+      action={{ label: 'Turn on notifications', onPress: store.requestPermission }}
+      onClose={store.closePrompt}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: 0, paddingVertical: spacing.sm },
-  actions: { gap: spacing.sm },
-});

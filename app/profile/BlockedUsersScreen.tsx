@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { BlockedUserRow } from '@/app/profile/BlockedUserRow';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -36,7 +37,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>) 
           }
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.state}>
+        <FullHeightScrollView>
           {blocks ? (
             <EmptyState
               icon="shield-checkmark-outline"
@@ -47,7 +48,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>) 
           ) : (
             <QueryFallback query={query} skeleton={<BlockedUsersSkeleton />} />
           )}
-        </ScrollView>
+        </FullHeightScrollView>
       )}
     </Screen>
   );
@@ -67,6 +68,5 @@ function BlockedUsersSkeleton() {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   introduction: { marginBottom: spacing.lg },
-  state: { flexGrow: 1 },
   skeleton: { gap: spacing.md },
 });

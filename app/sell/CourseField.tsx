@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CourseSuggestions } from '@/app/sell/CourseSuggestions';
+import { MatchingCourseSuggestions, SavedCourseSuggestions } from '@/app/sell/CourseSuggestions';
 import { useFieldError } from '@/app/sell/useFieldError';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -56,6 +56,7 @@ export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
   }
 
   const hasInput = freeSlotCount > 0 || courseInput !== '';
+  const hasText = courseInput.trim() !== '';
   return (
     <Field label="Courses" error={error}>
       <InputFrame
@@ -85,8 +86,9 @@ export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
           />
         )}
       </InputFrame>
-      {freeSlotCount > 0 && courseInput.trim() !== '' && (
-        <CourseSuggestions
+      {!hasText && courseCodes.length === 0 && <SavedCourseSuggestions onSelect={confirmText} />}
+      {hasText && freeSlotCount > 0 && (
+        <MatchingCourseSuggestions
           prefix={courseInput}
           excludedCodes={courseCodes}
           onSelect={confirmText}

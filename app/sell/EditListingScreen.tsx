@@ -4,6 +4,7 @@ import { ListingFormSkeleton } from '@/app/sell/ListingFormSkeleton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useListing } from '@/hooks/useListing';
@@ -16,20 +17,24 @@ export function EditListingScreen({ navigation, route }: ScreenProps<'EditListin
   return (
     <Screen>
       <ScreenHeader title="Edit listing" onBack={navigation.goBack} />
-      {listing === undefined && <QueryFallback query={query} skeleton={<ListingFormSkeleton />} />}
-      {listing !== undefined && isOpenStatus(listing.status) && (
+      {listing && isOpenStatus(listing.status) ? (
         <>
           <OfflineBanner message="Offline – you can save once you’re back online" />
           <EditListingForm listing={listing} />
         </>
-      )}
-      {listing !== undefined && !isOpenStatus(listing.status) && (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="This listing has ended"
-          message="A sold or removed book can’t be edited."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
+      ) : (
+        <FullHeightScrollView>
+          {listing ? (
+            <EmptyState
+              icon="lock-closed-outline"
+              title="This listing has ended"
+              message="A sold or removed book can’t be edited."
+              action={{ label: 'Go back', onPress: navigation.goBack }}
+            />
+          ) : (
+            <QueryFallback query={query} skeleton={<ListingFormSkeleton />} />
+          )}
+        </FullHeightScrollView>
       )}
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { VIEWER } from '@/dev/testing/builders';
 import { pressControl } from '@/dev/testing/pressControl';
+import { createTestApp } from '@/dev/testing/renderApp';
 import {
   enterText,
   getInput,
@@ -128,4 +130,12 @@ describe('the scanner', () => {
 
     expect(device.openSettingsCount).toBe(1);
   });
+});
+
+test('a saved course is added with one tap', async () => {
+  await renderSellScreen(createTestApp({ me: { ...VIEWER, savedCourses: ['MAT 265'] } }));
+
+  await pressControl('button', 'Add MAT 265');
+
+  expect(screen.getByRole('button', { name: 'Remove MAT 265' })).toBeOnTheScreen();
 });
