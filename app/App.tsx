@@ -36,9 +36,7 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <SessionContext value={sessionStore}>
               <PendingTargetContext value={targetStore}>
-                {hasFonts && session.status === 'signedOut' && (
-                  <SignedOutApp reason={session.reason} />
-                )}
+                {hasFonts && session.status === 'signedOut' && <SignedOutApp session={session} />}
                 {hasFonts && session.status === 'signedIn' && (
                   <SignedInApp key={session.account.token} account={session.account} />
                 )}

@@ -10,14 +10,14 @@ import { NavigationRoot, RootStack } from '@/app/navigation/NavigationRoot';
 import { useSignInPrompt } from '@/app/navigation/useSignInPrompt';
 import { useToast } from '@/components/ui/useToast';
 import { createQueryClient } from '@/services/queryClient';
-import type { SignOutReason } from '@/services/SessionStore';
+import type { SignedOutState } from '@/services/SessionStore';
 
-export function SignedOutApp({ reason }: { reason?: SignOutReason }) {
+export function SignedOutApp({ session }: { session: SignedOutState }) {
   const [queryClient] = useState(createQueryClient);
 
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationRoot effects={<SignedOutEffects reason={reason} />}>
+      <NavigationRoot effects={<SignedOutEffects session={session} />}>
         <RootStack.Screen name="Welcome" component={WelcomeScreen} />
         <RootStack.Screen name="SignIn" component={SignInScreen} />
         <RootStack.Screen name="SignUp" component={SignUpScreen} />
@@ -28,9 +28,10 @@ export function SignedOutApp({ reason }: { reason?: SignOutReason }) {
   );
 }
 
-function SignedOutEffects({ reason }: { reason?: SignOutReason }) {
+function SignedOutEffects({ session }: { session: SignedOutState }) {
   const { showToast } = useToast();
-  useSignInPrompt(reason);
+  const { reason } = session;
+  useSignInPrompt(session);
   useEffect(() => {
     if (reason === 'deleted') {
       showToast('Your account was deleted.');

@@ -44,9 +44,8 @@ export function useRequestLink() {
 }
 
 export function useConfirmPasswordReset() {
-  const { publicApi } = useSessionStore();
+  const sessionStore = useSessionStore();
   return useMutation({
-    mutationFn: (body: Schemas['PasswordResetRequest']) =>
-      readBody(publicApi.POST('/auth/reset/confirm', { body })),
+    mutationFn: (body: Schemas['PasswordResetRequest']) => sessionStore.resetPassword(body),
   });
 }

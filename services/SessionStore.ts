@@ -1,7 +1,7 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from '@/lib/api/ApiError';
-import { type ApiClient, createApiClient } from '@/lib/api/client';
+import { type ApiClient, createApiClient, readBody } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Schemas } from '@/lib/api/types';
 import { Store } from '@/lib/Store';
@@ -29,12 +29,21 @@ export interface Account extends StoredSession {
   persistOptions: PersistOptions;
 }
 
-export type SignOutReason = 'requested' | 'deleted' | 'expired' | 'suspended';
+export type SignOutReason = 'requested' | 'deleted' | 'expired' | 'suspended' | 'passwordReset';
+
+export interface SignedOutState {
+  status: 'signedOut';
+  reason?: SignOutReason;
+  /** The account's address, after a password reset. */
+  email?: string;
+}
 
 export type SessionState =
-  | { status: 'loading' }
-  | { status: 'signedOut'; reason?: SignOutReason }
-  | { status: 'signedIn'; account: Account };
+  { status: 'loading' } | SignedOutState | { status: 'signedIn'; account: Account };
+
+function getCachedEmail({ queryClient }: Account): string | undefined {
+  return queryClient.getQueryData<Schemas['User']>(queryKeys.me)?.email;
+}
 
 export class SessionStore extends Store<SessionState> {
   /** Client for the operations that need no session. */
@@ -88,23 +97,32 @@ export class SessionStore extends Store<SessionState> {
     void this.logoutQueue.flush();
   }
 
+  /** Returns the account's address. If that account is signed in, its session ends. */
+  resetPassword(body: Schemas['PasswordResetRequest']): Promise<string> {
+    return this.deferSessionEnd(async () => {
+      const { email } = await readBody(this.publicApi.POST('/auth/reset/confirm', { body }));
+      const state = this.getState();
+      if (state.status === 'signedIn' && getCachedEmail(state.account) === email) {
+        await this.discardSession(state.account, { reason: 'passwordReset', email });
+      }
+      return email;
+    });
+  }
+
   /** Delays `endSession` until `operation` settles, for an operation that ends the session itself. */
-  async deferSessionEnd(operation: () => Promise<void>): Promise<void> {
+  deferSessionEnd<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = Promise.resolve().then(operation);
     this.deferringOperation = Promise.allSettled([result]);
-    await result;
+    return result;
   }
 
   /** Handles the server's refusal of `token`. The send queue and draft wait for the next sign-in. */
   async endSession(token: string | undefined, reason: 'expired' | 'suspended'): Promise<void> {
     await this.deferringOperation;
     const state = this.getState();
-    if (state.status !== 'signedIn' || state.account.token !== token) {
-      return;
+    if (state.status === 'signedIn' && state.account.token === token) {
+      await this.discardSession(state.account, { reason });
     }
-    this.setState({ status: 'signedOut', reason });
-    await this.tokenStore.removeItem(SESSION_KEY);
-    await state.account.persistOptions.persister.removeClient();
   }
 
   /** Applies what an error says about the connection or about the session of `token`. */
@@ -116,6 +134,12 @@ export class SessionStore extends Store<SessionState> {
     } else if (error.code === 'account_suspended') {
       void this.endSession(token, 'suspended');
     }
+  }
+
+  private async discardSession(account: Account, details: Omit<SignedOutState, 'status'>) {
+    this.setState({ status: 'signedOut', ...details });
+    await this.tokenStore.removeItem(SESSION_KEY);
+    await account.persistOptions.persister.removeClient();
   }
 
   private async restoreSession(): Promise<void> {

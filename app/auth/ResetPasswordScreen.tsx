@@ -16,9 +16,9 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
   const openSignIn = useOpenSignIn();
   const confirmReset = useConfirmPasswordReset();
 
-  function handleSuccess({ email }: { email: string }) {
+  function handleSuccess(email: string) {
     if (isSignedIn) {
-      // If the link belongs to the signed-in account, the server now ends this session too.
+      // The link was another account's: a reset of the signed-in one unmounts this screen.
       showToast(`Password changed for ${email}.`);
       navigation.goBack();
     } else {

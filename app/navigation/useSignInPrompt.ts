@@ -3,16 +3,18 @@ import { useEffect } from 'react';
 
 import { usePendingTargetStore } from '@/context/PendingTargetContext';
 import { useStore } from '@/context/useStore';
-import type { SignOutReason } from '@/services/SessionStore';
+import type { SignedOutState } from '@/services/SessionStore';
 
 /** Opens Sign in when the server ended the session, or a link or notification waits for one. */
-export function useSignInPrompt(reason?: SignOutReason): void {
+export function useSignInPrompt({ reason, email }: SignedOutState): void {
   const navigation = useNavigation();
   const { content } = useStore(usePendingTargetStore());
 
   useEffect(() => {
-    if (content !== null || reason === 'expired' || reason === 'suspended') {
+    if (reason === 'passwordReset') {
+      navigation.navigate('SignIn', { email, completedStep: reason }, { pop: true });
+    } else if (content !== null || reason === 'expired' || reason === 'suspended') {
       navigation.navigate('SignIn', undefined, { pop: true, merge: true });
     }
-  }, [content, navigation, reason]);
+  }, [content, email, navigation, reason]);
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { VIEWER } from '@/dev/testing/builders';
+import { buildUser } from '@/dev/testing/builders';
 import { pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 import {
@@ -133,7 +133,7 @@ describe('the scanner', () => {
 });
 
 test('a saved course is added with one tap', async () => {
-  await renderSellScreen(createTestApp({ me: { ...VIEWER, savedCourses: ['MAT 265'] } }));
+  await renderSellScreen(createTestApp({ me: buildUser({ savedCourses: ['MAT 265'] }) }));
 
   await pressControl('button', 'Add MAT 265');
 
