@@ -13,24 +13,19 @@ import (
 // SQLSTATE classes, from the appendix "PostgreSQL Error Codes".
 const (
 	classConnectionException   = "08"
-	classIntegrityViolation    = "23"
+	classTransactionRollback   = "40"
 	classInsufficientResources = "53"
 	classOperatorIntervention  = "57"
 )
 
-// IsViolation reports whether err violates the named constraint or unique index.
-func IsViolation(err error, constraintName string) bool {
-	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && strings.HasPrefix(pgError.Code, classIntegrityViolation) && pgError.ConstraintName == constraintName
-}
-
-// IsUnavailable reports whether err is an outage, after which the same statement can succeed.
+// IsUnavailable reports whether err is an outage or a deadlock, after which the same statement can succeed.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return strings.HasPrefix(pgError.Code, classConnectionException) ||
+			strings.HasPrefix(pgError.Code, classTransactionRollback) ||
 			strings.HasPrefix(pgError.Code, classInsufficientResources) ||
 			strings.HasPrefix(pgError.Code, classOperatorIntervention)
 	}
