@@ -17,7 +17,7 @@ func (a *App) wireAccounts(dependencies *api.Dependencies) error {
 		return err
 	}
 	accounts := account.NewService(a.db, a.config, dependencies.Sessions, mailer)
-	jobs.Handle(a.jobs, account.SendMailJob, jobs.Urgent, accounts.SendMail)
+	jobs.HandleExpiring(a.jobs, account.SendMailJob, jobs.Urgent, accounts.SendMail)
 	jobs.HandlePeriodic(a.jobs, account.CleanupJob, time.Hour, accounts.DeleteExpired)
 
 	dependencies.Accounts = accounts

@@ -46,8 +46,8 @@ func (a *App) wireNotifications(dependencies *api.Dependencies) error {
 	service := notification.NewService(a.db, dependencies.PushSender, a.config.CampusTimezone)
 	jobs.Handle(a.jobs, chat.MessagePush, jobs.Urgent, service.SendMessagePush)
 	jobs.Handle(a.jobs, chat.MeetupReminder, jobs.Urgent, service.SendMeetupReminder)
-	jobs.Handle(a.jobs, notification.CourseAlertPush, jobs.Bulk, service.SendCourseAlert)
-	jobs.Handle(a.jobs, notification.PriceDropPush, jobs.Bulk, service.SendPriceDrop)
+	jobs.HandleExpiring(a.jobs, notification.CourseAlertPush, jobs.Bulk, service.SendCourseAlert)
+	jobs.HandleExpiring(a.jobs, notification.PriceDropPush, jobs.Bulk, service.SendPriceDrop)
 	jobs.Handle(a.jobs, listing.Published, jobs.Bulk, func(ctx context.Context, published listing.Payload) error {
 		return service.EnqueueCourseAlerts(ctx, published.ListingID)
 	})

@@ -82,6 +82,21 @@ func TestAPermanentFailureIsNotRetried(t *testing.T) {
 	assert.EqualValues(t, 1, f.runCount.Load())
 }
 
+func TestAfterThreeDaysAFailureDropsOnlyAnExpiringJob(t *testing.T) {
+	f := createFixture(t)
+	require.NoError(t, urgentJob.Enqueue(f.DB, payload{}))
+	require.NoError(t, bulkJob.Enqueue(f.DB, payload{}))
+	f.Clock.Advance(73 * time.Hour)
+
+	f.startRunner(func(payload) error { return assert.AnError }, func(runner *jobs.Runner) {
+		jobs.HandleExpiring(runner, bulkJob, jobs.Bulk, func(context.Context, payload) error { return assert.AnError })
+	})
+
+	f.waitForJobs(bulkJob)
+	f.waitForLog("is_retried=true")
+	assert.Equal(t, 1, f.countJobs(urgentJob))
+}
+
 func TestBulkWorkDoesNotDelayAnUrgentJob(t *testing.T) {
 	const bulkJobCount = 50
 	f := createFixture(t)

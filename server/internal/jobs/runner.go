@@ -42,6 +42,8 @@ type handler struct {
 	run   func(ctx context.Context, payload []byte) error
 	// interval is the time between runs of a periodic job, and zero otherwise.
 	interval time.Duration
+	// isExpiring drops a job that still fails after maxRetryAge.
+	isExpiring bool
 }
 
 // Runner dispatches and runs the jobs whose kinds are registered with it.
@@ -83,6 +85,15 @@ func Handle[Payload any](runner *Runner, kind Kind[Payload], queue Queue, run fu
 		}
 		return run(ctx, payload)
 	}}
+}
+
+// HandleExpiring is Handle for a job whose effect is useless when late. A failure more than three
+// days after the job was enqueued drops it.
+func HandleExpiring[Payload any](runner *Runner, kind Kind[Payload], queue Queue, run func(context.Context, Payload) error) {
+	Handle(runner, kind, queue, run)
+	registered := runner.handlers[string(kind)]
+	registered.isExpiring = true
+	runner.handlers[string(kind)] = registered
 }
 
 // HandlePeriodic registers run for once per interval across all instances, before Start. Its one

@@ -13,8 +13,9 @@ import (
 
 const (
 	// jobTimeout is below leaseDuration, so that a job never runs twice at the same time.
-	jobTimeout = 25 * time.Second
-	maxBackoff = 5 * time.Minute
+	jobTimeout  = 25 * time.Second
+	maxBackoff  = 5 * time.Minute
+	maxRetryAge = 3 * 24 * time.Hour
 )
 
 type job struct {
@@ -22,6 +23,7 @@ type job struct {
 	Kind         string
 	Payload      []byte
 	AttemptCount int
+	CreatedAt    time.Time
 }
 
 // processTask reports no failure to asynq, because the row is claimed again when its lease ends.
@@ -41,7 +43,7 @@ func (r *Runner) processClaim(ctx context.Context, encodedClaim []byte) error {
 	result := r.db.WithContext(ctx).Raw(`
 		UPDATE job_outbox SET attempt_count = attempt_count + 1, run_at = ?
 		WHERE id = ? AND attempt_count = ?
-		RETURNING id, kind, payload, attempt_count`,
+		RETURNING id, kind, payload, attempt_count, created_at`,
 		r.db.NowFunc().Add(leaseDuration), claimed.ID, claimed.AttemptCount).Scan(&started)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
@@ -67,7 +69,8 @@ func (r *Runner) runJob(ctx context.Context, started job) (err error) {
 func (r *Runner) recordResult(ctx context.Context, finished job, jobErr error) error {
 	db := r.db.WithContext(ctx)
 	if jobErr != nil {
-		isRetried := !errors.Is(jobErr, ErrPermanent)
+		isExpired := r.handlers[finished.Kind].isExpiring && db.NowFunc().Sub(finished.CreatedAt) > maxRetryAge
+		isRetried := !isExpired && !errors.Is(jobErr, ErrPermanent)
 		r.logger.Warn("job failed", "kind", finished.Kind, "id", finished.ID,
 			"attempt_count", finished.AttemptCount, "is_retried", isRetried, "error", jobErr)
 		if isRetried {
