@@ -2,6 +2,9 @@ package config_test
 
 import (
 	"maps"
+	"os"
+	"reflect"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -56,6 +59,7 @@ func TestLoadListsEveryInvalidVariable(t *testing.T) {
 		"CAMPUS_TIMEZONE":    "Campus/Nowhere",
 		"TRUSTED_PROXIES":    "10.0.0.0/8,proxy",
 		"DATABASE_POOL_SIZE": "0",
+		"SUPPORT_EMAIL":      "Help <support@example.edu>",
 		"HTTP_ADDR":          "8080",
 	}
 
@@ -71,4 +75,14 @@ func TestLoadKeepsSecretsOutOfItsError(t *testing.T) {
 
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), "s3cret")
+}
+
+func TestTheDeploymentManualNamesEveryVariable(t *testing.T) {
+	manual, err := os.ReadFile("../../../docs/deployment.md")
+	require.NoError(t, err)
+
+	for field := range reflect.TypeFor[config.Config]().Fields() {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		assert.True(t, strings.Contains(string(manual), "| `"+name+"`"), name)
+	}
 }

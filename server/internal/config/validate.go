@@ -58,7 +58,7 @@ func (c *Config) validate() []error {
 	check("UNIVERSITY_DOMAIN", c.UniversityDomain, domainPattern.MatchString, "a domain such as example.edu")
 	check("JWT_SECRET", c.JWTSecret, isLongSecret, fmt.Sprintf("at least %d bytes", minSecretBytes))
 	check("MAIL_FROM", c.MailFrom, isMailAddress, "an e-mail address")
-	check("SUPPORT_EMAIL", c.SupportEmail, isMailAddress, "an e-mail address")
+	check("SUPPORT_EMAIL", c.SupportEmail, isBareMailAddress, "an e-mail address without a name")
 	check("HTTP_ADDR", c.HTTPAddr, isListenAddress, "an address such as :8080")
 	check("METRICS_ADDR", c.MetricsAddr, isListenAddress, "an address such as 127.0.0.1:9090")
 	for _, proxy := range c.TrustedProxies {
@@ -86,6 +86,12 @@ func isLongSecret(value string) bool {
 func isMailAddress(value string) bool {
 	_, err := mail.ParseAddress(value)
 	return err == nil
+}
+
+// isBareMailAddress accepts what can follow "mailto:".
+func isBareMailAddress(value string) bool {
+	parsed, err := mail.ParseAddress(value)
+	return err == nil && parsed.Address == value
 }
 
 func isListenAddress(value string) bool {
