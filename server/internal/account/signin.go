@@ -56,10 +56,11 @@ func (s *Service) verifyCredentials(ctx context.Context, request apitypes.SignIn
 		return user{}, errInvalidCredentials
 	}
 	db := s.db.WithContext(ctx)
-	if err := signInPerEmail.Consume(db, email); err != nil {
+	// The IP limit comes first, so that a client past it cannot lock more addresses.
+	if err := signInPerIP.Consume(db, clientIP); err != nil {
 		return user{}, err
 	}
-	if err := signInPerIP.Consume(db, clientIP); err != nil {
+	if err := signInPerEmail.Consume(db, email); err != nil {
 		return user{}, err
 	}
 	found, err := findUser(db, "email = ?", email)
