@@ -1,13 +1,10 @@
 package account
 
 import (
-	"errors"
 	"time"
 
 	"gorm.io/gorm"
 
-	"dogear/server/internal/apitypes"
-	"dogear/server/internal/apperror"
 	"dogear/server/internal/ratelimit"
 )
 
@@ -43,9 +40,4 @@ func resetEmailLimits(tx *gorm.DB, email string) error {
 		}
 	}
 	return nil
-}
-
-func isRateLimited(err error) bool {
-	appError, ok := errors.AsType[*apperror.Error](err)
-	return ok && appError.Code == apitypes.ErrorCodeRate
 }

@@ -9,6 +9,7 @@ import (
 
 	"dogear/server/internal/apitypes"
 	"dogear/server/internal/apperror"
+	"dogear/server/internal/ratelimit"
 )
 
 // signUpForm is a valid sign-up.
@@ -125,7 +126,7 @@ func (s *Service) createUser(tx *gorm.DB, form signUpForm) (user, error) {
 // enqueueSignUpMail starts the cooldown for Resend. Within the cooldown a sign-up still succeeds,
 // and is mailed only if its message differs from the previous one.
 func enqueueSignUpMail(tx *gorm.DB, email string) error {
-	if err := requestActivation.getCooldown().Consume(tx, email); err != nil && !isRateLimited(err) {
+	if err := requestActivation.getCooldown().Consume(tx, email); err != nil && !ratelimit.IsExceeded(err) {
 		return err
 	}
 	if err := requestActivation.getHourlyLimit().Consume(tx, email); err != nil {
@@ -135,7 +136,7 @@ func enqueueSignUpMail(tx *gorm.DB, email string) error {
 	if err == nil {
 		err = repeatedSignUpMail.Consume(tx, recipient.ID.String()+selectLink(recipient, requestActivation).content.Subject)
 	}
-	if errors.Is(err, errUserNotFound) || isRateLimited(err) {
+	if errors.Is(err, errUserNotFound) || ratelimit.IsExceeded(err) {
 		return nil
 	}
 	if err != nil {

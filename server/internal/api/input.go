@@ -19,8 +19,8 @@ import (
 
 const (
 	maxJSONBytes = 64 << 10
-	// maxUploadBytes is a 15 MB photo and its multipart framing.
-	maxUploadBytes = 15<<20 + 16<<10
+	// maxUploadBytes is the largest photo and its multipart framing.
+	maxUploadBytes = media.MaxFileBytes + 16<<10
 
 	operationTimeout = 20 * time.Second
 	uploadTimeout    = 3 * time.Minute

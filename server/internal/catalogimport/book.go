@@ -9,6 +9,7 @@ import (
 
 	"dogear/server/internal/coursecode"
 	"dogear/server/internal/isbn"
+	"dogear/server/internal/listing"
 	"dogear/server/internal/text"
 )
 
@@ -51,13 +52,13 @@ func parseBook(columns header, cells []string) (Book, error) {
 
 	// These cells fill a listing's form, so they have a listing's limits.
 	err := cmp.Or(courseErr, isbnErr, requiredErr,
-		checkLength("title", title, 3, 120),
-		checkLength("authors", authors, 0, 120),
-		checkLength("edition", edition, 0, 30))
+		checkLength("title", title, listing.MinTitleLength, listing.MaxTitleLength),
+		checkLength("authors", authors, 0, listing.MaxAuthorsLength),
+		checkLength("edition", edition, 0, listing.MaxEditionLength))
 	if err != nil {
 		return Book{}, err
 	}
-	return Book{courseCode, isbn13, title, toOptional(authors), toOptional(edition), isRequired}, nil
+	return Book{courseCode, isbn13, title, text.ToOptionalLine(authors), text.ToOptionalLine(edition), isRequired}, nil
 }
 
 func parseCourse(cell string) (string, error) {
@@ -102,11 +103,4 @@ func checkLength(column, cell string, minLength, maxLength int) error {
 		return fmt.Errorf("%s %.40q must have %d to %d characters", column, cell, minLength, maxLength)
 	}
 	return nil
-}
-
-func toOptional(cell string) *string {
-	if cell == "" {
-		return nil
-	}
-	return &cell
 }

@@ -16,7 +16,6 @@ const (
 	maxMessagesPerWindow = 30
 	rateWindow           = time.Minute
 	maxBodyLength        = 1000
-	maxClientIDLength    = 64
 )
 
 var (
@@ -90,7 +89,7 @@ func checkSend(state writeState, message apitypes.Message) error {
 
 func (s *Service) buildMessage(request apitypes.MessageSendEvent) (apitypes.Message, error) {
 	switch {
-	case !text.HasLength(request.ClientID, 1, maxClientIDLength) || !text.IsStorable(request.ClientID):
+	case !text.IsClientID(request.ClientID):
 		return apitypes.Message{}, errInvalidClientID
 	case request.Kind == nil || *request.Kind == apitypes.MessageKindText:
 		return buildTextMessage(request)

@@ -13,16 +13,19 @@ import (
 	"dogear/server/internal/text"
 )
 
+// The lengths of the fields that the book list can fill, in code points.
 const (
-	minTitleLength    = 3
-	maxTitleLength    = 120
-	maxAuthorsLength  = 120
-	maxEditionLength  = 30
-	maxNotesLength    = 500
-	maxClientIDLength = 64
-	maxCourseCount    = 3
-	maxPhotoCount     = 4
-	maxPriceDollars   = 500
+	MinTitleLength   = 3
+	MaxTitleLength   = 120
+	MaxAuthorsLength = 120
+	MaxEditionLength = 30
+)
+
+const (
+	maxNotesLength  = 500
+	maxCourseCount  = 3
+	maxPhotoCount   = 4
+	maxPriceDollars = 500
 
 	invalidPriceMessage     = "Use a price from $0 to $500."
 	invalidConditionMessage = "Choose a condition."
@@ -48,7 +51,7 @@ func (l *Listing) normalize() error {
 	if !l.Status.Valid() {
 		fields["status"] = "Choose active, reserved or sold."
 	}
-	if l.ClientID != nil && !text.HasLength(*l.ClientID, 1, maxClientIDLength) {
+	if l.ClientID != nil && !text.IsClientID(*l.ClientID) {
 		fields["clientId"] = "Use 1 to 64 characters."
 	}
 	if err := fields.Err(); err != nil {
@@ -62,15 +65,15 @@ func (l *Listing) normalize() error {
 
 func (l *Listing) normalizeText(fields apperror.Fields) {
 	l.Title = text.ToSingleLine(l.Title)
-	if !text.HasLength(l.Title, minTitleLength, maxTitleLength) {
+	if !text.HasLength(l.Title, MinTitleLength, MaxTitleLength) {
 		fields["title"] = "Use a title of 3 to 120 characters."
 	}
-	l.Authors = toOptionalLine(l.Authors)
-	if !text.HasLength(getValue(l.Authors), 0, maxAuthorsLength) {
+	l.Authors = text.ToOptionalLine(getValue(l.Authors))
+	if !text.HasLength(getValue(l.Authors), 0, MaxAuthorsLength) {
 		fields["authors"] = "Use at most 120 characters."
 	}
-	l.Edition = toOptionalLine(l.Edition)
-	if !text.HasLength(getValue(l.Edition), 0, maxEditionLength) {
+	l.Edition = text.ToOptionalLine(getValue(l.Edition))
+	if !text.HasLength(getValue(l.Edition), 0, MaxEditionLength) {
 		fields["edition"] = "Use at most 30 characters."
 	}
 	l.Notes = text.Trim(strings.ReplaceAll(l.Notes, "\r\n", "\n"))
@@ -91,7 +94,7 @@ func (l *Listing) normalizeCourseCodes(fields apperror.Fields) {
 }
 
 func (l *Listing) normalizeISBN(fields apperror.Fields) isbn.ISBN {
-	l.ISBN, l.ISBN13 = toOptionalLine(l.ISBN), nil
+	l.ISBN, l.ISBN13 = text.ToOptionalLine(getValue(l.ISBN)), nil
 	if l.ISBN == nil {
 		return ""
 	}
@@ -142,12 +145,4 @@ func assignIfSet[Value any](destination, source *Value) {
 func getValue[Value any](pointer *Value) (value Value) {
 	assignIfSet(&value, pointer)
 	return value
-}
-
-// toOptionalLine returns nil for a missing or blank value.
-func toOptionalLine(value *string) *string {
-	if line := text.ToSingleLine(getValue(value)); line != "" {
-		return &line
-	}
-	return nil
 }

@@ -73,7 +73,7 @@ func (c *converter) convertFile(ctx context.Context, file io.ReaderAt) (map[Size
 		return nil, err
 	}
 	defer c.workers.Release(1)
-	content, err := io.ReadAll(io.NewSectionReader(file, 0, maxFileBytes))
+	content, err := io.ReadAll(io.NewSectionReader(file, 0, MaxFileBytes))
 	if err != nil {
 		return nil, fmt.Errorf("read upload buffer: %w", err)
 	}

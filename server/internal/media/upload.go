@@ -21,7 +21,8 @@ import (
 )
 
 const (
-	maxFileBytes = 15 << 20
+	// MaxFileBytes limits the size of an uploaded photo.
+	MaxFileBytes = 15 << 20
 	// orphanDeletionDelay is longer than an upload request can last.
 	orphanDeletionDelay = 10 * time.Minute
 )
@@ -60,14 +61,14 @@ func bufferToFile(source io.Reader) (*os.File, error) {
 }
 
 func copyUpload(file *os.File, source io.Reader) error {
-	byteCount, err := io.Copy(file, io.LimitReader(source, maxFileBytes+1))
+	byteCount, err := io.Copy(file, io.LimitReader(source, MaxFileBytes+1))
 	if _, isDiskError := errors.AsType[*fs.PathError](err); isDiskError {
 		return fmt.Errorf("write upload buffer: %w", err)
 	}
 	if err != nil {
 		return errors.Join(errInvalidPhoto, err)
 	}
-	if byteCount > maxFileBytes {
+	if byteCount > MaxFileBytes {
 		return ErrFileTooLarge
 	}
 	return nil

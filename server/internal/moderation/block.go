@@ -98,5 +98,8 @@ func (s *Service) ListBlocks(ctx context.Context, blockerID uuid.UUID, pageCurso
 }
 
 func publishVisibility(tx *gorm.DB, blockerID, blockedID uuid.UUID) error {
-	return realtime.Publish(tx, realtime.Event{Type: "user.visibility", UserIDs: []uuid.UUID{blockerID, blockedID}})
+	return realtime.Publish(tx, realtime.Event{
+		Type:    string(apitypes.UserVisibilityEventTypeUserVisibility),
+		UserIDs: []uuid.UUID{blockerID, blockedID},
+	})
 }

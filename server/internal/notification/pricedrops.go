@@ -8,8 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"dogear/server/internal/apitypes"
-	"dogear/server/internal/apperror"
 	"dogear/server/internal/jobs"
 	"dogear/server/internal/push"
 	"dogear/server/internal/ratelimit"
@@ -39,7 +37,7 @@ func (s *Service) EnqueuePriceDrops(ctx context.Context, listingID uuid.UUID) er
 		}
 		return priceDropRule.Consume(tx, listingID.String())
 	})
-	if err != nil && apperror.From(err).Code != apitypes.ErrorCodeRate {
+	if err != nil && !ratelimit.IsExceeded(err) {
 		return fmt.Errorf("enqueue price drop pushes: %w", err)
 	}
 	return nil

@@ -4,6 +4,7 @@ package ratelimit
 import (
 	"context"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"time"
 
@@ -46,6 +47,12 @@ func (r Rule) Consume(db *gorm.DB, subject string) error {
 		Message:    "Too many tries. Wait a moment and try again.",
 		RetryAfter: min(window.ExpiresAt.Sub(now), r.Window),
 	}
+}
+
+// IsExceeded reports whether err is a refusal by Consume.
+func IsExceeded(err error) bool {
+	appError, ok := errors.AsType[*apperror.Error](err)
+	return ok && appError.Code == apitypes.ErrorCodeRate
 }
 
 // Reset forgets the subject's hits.

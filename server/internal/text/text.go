@@ -7,7 +7,10 @@ import (
 	"unicode/utf8"
 )
 
-const byteOrderMark = '\uFEFF'
+const (
+	byteOrderMark     = '\uFEFF'
+	maxClientIDLength = 64
+)
 
 // Trim removes leading and trailing white space, including the byte order mark as the app does.
 func Trim(value string) string {
@@ -21,6 +24,14 @@ func ToSingleLine(value string) string {
 	}), " ")
 }
 
+// ToOptionalLine is ToSingleLine that returns nil for a blank value.
+func ToOptionalLine(value string) *string {
+	if line := ToSingleLine(value); line != "" {
+		return &line
+	}
+	return nil
+}
+
 // HasLength reports whether value has from minLength to maxLength Unicode code points.
 func HasLength(value string, minLength, maxLength int) bool {
 	length := utf8.RuneCountInString(value)
@@ -30,6 +41,11 @@ func HasLength(value string, minLength, maxLength int) bool {
 // IsStorable reports whether PostgreSQL accepts value as text: valid UTF-8 without NUL.
 func IsStorable(value string) bool {
 	return utf8.ValidString(value) && !strings.ContainsRune(value, 0)
+}
+
+// IsClientID reports whether value can be the idempotency key of a listing or message.
+func IsClientID(value string) bool {
+	return HasLength(value, 1, maxClientIDLength) && IsStorable(value)
 }
 
 func isSpace(character rune) bool {
