@@ -26,6 +26,8 @@ linters:
               desc: development tooling stays out of the production binary
             - pkg: dogear/server/internal/testenv
               desc: only tests use the test environment
+            - pkg: dogear/server/internal/propertytest
+              desc: only tests check properties
             - pkg: dogear/server/internal/validationcases
               desc: only tests read the validation cases
         features:

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
 
+	"dogear/server/internal/propertytest"
 	"dogear/server/internal/validationcases"
 )
 
@@ -45,7 +46,7 @@ func TestALocalPartOver64CharactersIsRefused(t *testing.T) {
 }
 
 func TestCaseTagAndSpacesNeverChangeTheStoredAddress(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		localPart := rapid.StringMatching(`[a-z0-9_'-]{1,12}(\.[a-z0-9]{1,12})?`).Draw(t, "localPart")
 		tag := rapid.StringMatching(`(\+[a-z0-9+.]{0,8})?`).Draw(t, "tag")
 

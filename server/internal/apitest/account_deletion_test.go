@@ -112,7 +112,7 @@ func TestADeletedAddressSignsUpAgainAsANewUser(t *testing.T) {
 
 func TestAnAddressDeletedWhileSuspendedGetsTheUsualReplyAndNoAccount(t *testing.T) {
 	f := startAccounts(t)
-	f.suspend(f.CreateStudent("Maya"))
+	f.SetUserStatus(f.CreateStudent("Maya"), apitypes.UserStatusSuspended)
 	f.confirmWebDeletion(f.getMailedToken(f.requestWebDeletion(mayaEmail)), "DELETE").RequireStatus(http.StatusOK)
 
 	f.signUp("Maya+2@example.edu", otherPassword).RequireStatus(http.StatusAccepted)

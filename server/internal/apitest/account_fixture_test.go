@@ -85,11 +85,6 @@ func (f accountFixture) advanceClock(duration time.Duration) {
 	f.Clock.Advance(duration)
 }
 
-func (f accountFixture) suspend(student *testenv.Student) {
-	f.t.Helper()
-	f.Exec("UPDATE users SET status = 'suspended' WHERE id = ?", student.ID)
-}
-
 func (f accountFixture) addDevice(student *testenv.Student, deviceToken string) {
 	f.t.Helper()
 	student.Post("/me/devices", testenv.Object{"deviceToken": deviceToken, "platform": "ios"}).RequireStatus(http.StatusNoContent)

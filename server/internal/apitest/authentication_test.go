@@ -46,7 +46,7 @@ func TestEveryPrivateOperationRefusesASuspendedUser(t *testing.T) {
 	env := testenv.Start(t)
 	maya := env.CreateStudent("Maya")
 
-	env.Exec("UPDATE users SET status = 'suspended' WHERE id = ?", maya.ID)
+	env.SetUserStatus(maya, apitypes.UserStatusSuspended)
 
 	requireCodeFromEveryPrivateOperation(t, maya.Client, apitypes.ErrorCodeAccountSuspended)
 }

@@ -93,7 +93,7 @@ func TestABlockedUserCanBlockBack(t *testing.T) {
 
 func TestASuspendedUserCanBeBlocked(t *testing.T) {
 	f := startSafety(t)
-	f.suspend(f.maya)
+	f.SetUserStatus(f.maya, apitypes.UserStatusSuspended)
 
 	postBlock(f.alex, f.maya.ID).RequireStatus(http.StatusNoContent)
 }

@@ -95,7 +95,7 @@ func TestASuspendedUserCannotUseAConversation(t *testing.T) {
 	f := startChat(t)
 	meetup := f.proposeMeetup(time.Hour)
 
-	f.setUserStatus(f.seller, apitypes.UserStatusSuspended)
+	f.SetUserStatus(f.seller, apitypes.UserStatusSuspended)
 
 	requireCodeFromChatOperations(f, f.seller, meetup, apitypes.ErrorCodeAccountSuspended)
 	openConversation(f.seller, f.listingID).RequireError(apitypes.ErrorCodeAccountSuspended)
@@ -103,7 +103,7 @@ func TestASuspendedUserCannotUseAConversation(t *testing.T) {
 
 func TestASendInFlightDuringASuspensionIsRefused(t *testing.T) {
 	f := startChat(t)
-	f.setUserStatus(f.buyer, apitypes.UserStatusSuspended)
+	f.SetUserStatus(f.buyer, apitypes.UserStatusSuspended)
 	request := apitypes.MessageSendEvent{ClientID: "1", ConversationID: f.conversationID, Body: new("Hello")}
 
 	_, err := chat.NewService(f.DB, time.UTC).Send(t.Context(), f.buyer.ID, request)
@@ -114,7 +114,7 @@ func TestASendInFlightDuringASuspensionIsRefused(t *testing.T) {
 func TestASuspendedUserCannotBeMessaged(t *testing.T) {
 	f := startChat(t)
 
-	f.setUserStatus(f.seller, apitypes.UserStatusSuspended)
+	f.SetUserStatus(f.seller, apitypes.UserStatusSuspended)
 
 	assert.Equal(t, f.conversationID, f.buyerSocket.WaitForFrame("conversation.updated").ConversationID)
 	assert.Equal(t, new(apitypes.SendRestrictionUserUnavailable), f.getConversation(f.buyer).SendRestriction)

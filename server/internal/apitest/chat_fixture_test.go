@@ -66,11 +66,6 @@ func (f *chatFixture) setListingStatus(status apitypes.ListingStatus) {
 	f.WaitForJobs("listing.changed")
 }
 
-func (f *chatFixture) setUserStatus(student *testenv.Student, status apitypes.UserStatus) {
-	f.t.Helper()
-	f.Exec("UPDATE users SET status = ? WHERE id = ?", status, student.ID)
-}
-
 func buildMeetupFields(meetupAt time.Time) testenv.Object {
 	return testenv.Object{"kind": "meetup", "meetupSpot": "Main library", "meetupAt": meetupAt}
 }

@@ -146,7 +146,7 @@ func TestAListingIsReservedOnlyForABuyerWhomTheSellerCanMessage(t *testing.T) {
 	market.CreateConversation(blocked, listingID)
 	market.CreateConversation(suspended, listingID)
 	market.CreateBlock(blocked, market.seller)
-	market.setUserStatus(suspended, "suspended")
+	market.SetUserStatus(suspended, "suspended")
 
 	for _, buyerID := range []uuid.UUID{market.buyer.ID, blocked.ID, suspended.ID, uuid.New()} {
 		market.seller.Patch(getListingPath(listingID), testenv.Object{"status": "reserved", "reservedForId": buyerID}).

@@ -50,10 +50,6 @@ func (m marketFixture) setListingStatus(listingID uuid.UUID, status apitypes.Lis
 	m.Exec("UPDATE listings SET status = ? WHERE id = ?", status, listingID)
 }
 
-func (m marketFixture) setUserStatus(student *testenv.Student, status apitypes.UserStatus) {
-	m.Exec("UPDATE users SET status = ? WHERE id = ?", status, student.ID)
-}
-
 // createCopy inserts the seller's listing of chemistryISBN13.
 func (m marketFixture) createCopy(priceDollars int, status apitypes.ListingStatus) uuid.UUID {
 	listingID := m.CreateListing(m.seller, testenv.Listing{ISBN13: chemistryISBN13, PriceDollars: &priceDollars})

@@ -18,7 +18,7 @@ import (
 var sellerRestrictions = map[string]func(marketFixture){
 	"the buyer blocks":        func(market marketFixture) { market.CreateBlock(market.buyer, market.seller) },
 	"the seller blocks":       func(market marketFixture) { market.CreateBlock(market.seller, market.buyer) },
-	"the seller is suspended": func(market marketFixture) { market.setUserStatus(market.seller, "suspended") },
+	"the seller is suspended": func(market marketFixture) { market.SetUserStatus(market.seller, "suspended") },
 	"the seller is deleted":   func(market marketFixture) { market.seller.Delete("/me").RequireStatus(http.StatusNoContent) },
 }
 
@@ -76,9 +76,9 @@ func TestAFullPageOfSearchResultsOmitsHiddenListings(t *testing.T) {
 func TestRestoringASuspendedSellerRestoresTheListings(t *testing.T) {
 	market := startMarket(t)
 	listingID := market.publishListing(nil).ID
-	market.setUserStatus(market.seller, "suspended")
+	market.SetUserStatus(market.seller, "suspended")
 
-	market.setUserStatus(market.seller, "active")
+	market.SetUserStatus(market.seller, "active")
 
 	assert.Equal(t, []uuid.UUID{listingID}, collectListingIDs(market.buyer, "/listings?"))
 }
@@ -96,7 +96,7 @@ func TestOnlyTheOwnerCanEditOrDeleteAListing(t *testing.T) {
 func TestASuspendedUserCanUseNoListingRoute(t *testing.T) {
 	market := startMarket(t)
 	ownID, otherID := market.publishListing(nil).ID, market.CreateListing(market.buyer, testenv.Listing{})
-	market.setUserStatus(market.seller, "suspended")
+	market.SetUserStatus(market.seller, "suspended")
 
 	for _, response := range []testenv.Response{
 		market.seller.Post("/listings", market.buildRequest(nil)),
@@ -151,7 +151,7 @@ func TestABroadcastExcludesBlockedUsersAndPrivateFields(t *testing.T) {
 func TestASuspendedSellersListingIsNotBroadcast(t *testing.T) {
 	market := startMarket(t)
 	listingID := market.publishListing(nil).ID
-	market.setUserStatus(market.seller, "suspended")
+	market.SetUserStatus(market.seller, "suspended")
 
 	_, err := listing.NewService(market.DB).GetBroadcast(t.Context(), listingID)
 

@@ -194,7 +194,7 @@ func TestNoReminderIsSent(t *testing.T) {
 		"after a block":         func(f *chatFixture) { f.CreateBlock(f.buyer, f.seller) },
 		"after a sale":          func(f *chatFixture) { f.setListingStatus(apitypes.ListingStatusSold) },
 		"after a removal":       func(f *chatFixture) { f.setListingStatus(apitypes.ListingStatusRemoved) },
-		"after a suspension":    func(f *chatFixture) { f.setUserStatus(f.buyer, apitypes.UserStatusSuspended) },
+		"after a suspension":    func(f *chatFixture) { f.SetUserStatus(f.buyer, apitypes.UserStatusSuspended) },
 		"with the toggle off":   func(f *chatFixture) { f.Exec("UPDATE users SET notify_messages = false") },
 	}
 	for name, applyChange := range changes {

@@ -109,7 +109,7 @@ func TestAResetUnlocksSignIn(t *testing.T) {
 
 func TestAResetDoesNotLiftASuspension(t *testing.T) {
 	f, maya, token := startPasswordReset(t)
-	f.suspend(maya)
+	f.SetUserStatus(maya, apitypes.UserStatusSuspended)
 
 	f.confirmReset(token, otherPassword).RequireStatus(http.StatusOK)
 

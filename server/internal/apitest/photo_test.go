@@ -119,7 +119,7 @@ func TestFilesOfAnUploadWhoseRowWasNeverStoredAreDeleted(t *testing.T) {
 	bucket, err := media.OpenBucket(t.Context(), market.Config.MediaBucketURL)
 	require.NoError(t, err)
 	defer bucket.Close()
-	market.setUserStatus(market.seller, "suspended")
+	market.SetUserStatus(market.seller, "suspended")
 
 	_, err = media.NewService(market.DB, bucket).Upload(t.Context(), market.seller.ID, &content)
 	require.ErrorIs(t, err, apperror.ErrForbidden)

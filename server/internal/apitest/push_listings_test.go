@@ -56,7 +56,7 @@ func createExcludedStudents(env *testenv.Env, seller *testenv.Student, toggleCol
 	suspended, muted := createSubscriber(env, "Suspended", "CHM 113"), createSubscriber(env, "Muted", "CHM 113")
 	env.CreateBlock(blocker, seller)
 	env.CreateBlock(seller, blocked)
-	env.Exec("UPDATE users SET status = 'suspended' WHERE id = ?", suspended.ID)
+	env.SetUserStatus(suspended, apitypes.UserStatusSuspended)
 	env.Exec("UPDATE users SET "+toggleColumn+" = false WHERE id = ?", muted.ID)
 	return []*testenv.Student{seller, blocker, blocked, suspended, muted}
 }

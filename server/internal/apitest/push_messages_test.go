@@ -40,8 +40,8 @@ func TestNoMessagePushIsSent(t *testing.T) {
 		"with the toggle off":      func(f *chatFixture) { f.Exec("UPDATE users SET notify_messages = false WHERE id = ?", f.seller.ID) },
 		"from a blocked user":      func(f *chatFixture) { f.CreateBlock(f.seller, f.buyer) },
 		"from a blocking user":     func(f *chatFixture) { f.CreateBlock(f.buyer, f.seller) },
-		"from a suspended user":    func(f *chatFixture) { f.setUserStatus(f.buyer, apitypes.UserStatusSuspended) },
-		"to a suspended user":      func(f *chatFixture) { f.setUserStatus(f.seller, apitypes.UserStatusSuspended) },
+		"from a suspended user":    func(f *chatFixture) { f.SetUserStatus(f.buyer, apitypes.UserStatusSuspended) },
+		"to a suspended user":      func(f *chatFixture) { f.SetUserStatus(f.seller, apitypes.UserStatusSuspended) },
 	}
 	for name, applyChange := range changes {
 		t.Run(name, func(t *testing.T) {

@@ -63,7 +63,7 @@ func TestBothSidesOfABlockCanReport(t *testing.T) {
 
 func TestASuspendedUserCanBeReported(t *testing.T) {
 	f := startSafety(t)
-	f.suspend(f.maya)
+	f.SetUserStatus(f.maya, apitypes.UserStatusSuspended)
 
 	postReport(f.alex, "user", f.maya.ID, "").RequireStatus(http.StatusNoContent)
 

@@ -33,7 +33,7 @@ func TestOnlyTheRightPasswordRevealsAnUnactivatedAccount(t *testing.T) {
 
 func TestOnlyTheRightPasswordRevealsASuspension(t *testing.T) {
 	f := startAccounts(t)
-	f.suspend(f.CreateStudent("Maya"))
+	f.SetUserStatus(f.CreateStudent("Maya"), apitypes.UserStatusSuspended)
 
 	f.signIn(mayaEmail, otherPassword).RequireError(apitypes.ErrorCodeInvalidCredentials)
 	f.signIn(mayaEmail, testenv.Password).RequireStatus(http.StatusForbidden).RequireError(apitypes.ErrorCodeAccountSuspended)
@@ -95,6 +95,18 @@ func TestSignInsAreLimitedPerIPAddress(t *testing.T) {
 
 	f.signIn(mayaEmail, testenv.Password).RequireStatus(http.StatusOK)
 	f.signIn(mayaEmail, testenv.Password).RequireError(apitypes.ErrorCodeRate)
+}
+
+func TestAnIPAddressPastItsLimitCannotLockAnAddress(t *testing.T) {
+	f := startAccounts(t)
+	f.CreateStudent("Maya")
+	f.failSignIns(mayaEmail, 9)
+	f.Exec("UPDATE rate_limits SET hit_count = 5000 WHERE key LIKE 'sign_in.ip:%'")
+
+	f.signIn(mayaEmail, otherPassword).RequireError(apitypes.ErrorCodeRate)
+
+	f.Exec("DELETE FROM rate_limits WHERE key LIKE 'sign_in.ip:%'")
+	f.signIn(mayaEmail, testenv.Password).RequireStatus(http.StatusOK)
 }
 
 func TestASignInThatRacesAnAccountChangeLeavesNoLiveSession(t *testing.T) {

@@ -43,7 +43,7 @@ func TestAHiddenListingIsNotBroadcast(t *testing.T) {
 	changes := map[string]func(*chatFixture){
 		"of a blocked seller":   func(f *chatFixture) { f.CreateBlock(f.buyer, f.seller) },
 		"of a blocking seller":  func(f *chatFixture) { f.CreateBlock(f.seller, f.buyer) },
-		"of a suspended seller": func(f *chatFixture) { f.setUserStatus(f.seller, apitypes.UserStatusSuspended) },
+		"of a suspended seller": func(f *chatFixture) { f.SetUserStatus(f.seller, apitypes.UserStatusSuspended) },
 		"that was removed":      func(f *chatFixture) { f.setListingStatus(apitypes.ListingStatusRemoved) },
 	}
 	for name, applyChange := range changes {

@@ -30,7 +30,7 @@ func getHandshakeStatus(client *testenv.Client, header http.Header) int {
 func TestTheHandshakeNeedsALiveSession(t *testing.T) {
 	f := startChat(t)
 	f.Exec("UPDATE sessions SET ended_at = now() WHERE id = ?", f.buyer.SessionID)
-	f.setUserStatus(f.seller, apitypes.UserStatusSuspended)
+	f.SetUserStatus(f.seller, apitypes.UserStatusSuspended)
 
 	f.Anonymous.Get("/ws").RequireError(apitypes.ErrorCodeUnauthorized)
 	assert.Equal(t, http.StatusUnauthorized, getHandshakeStatus(f.buyer.WithToken("invalid"), nil))
@@ -88,7 +88,7 @@ func TestSuspensionClosesSocketsOnEveryInstanceWithItsOwnCode(t *testing.T) {
 	f := startChat(t)
 	remoteSocket := f.CreateSession(f.buyer, f.StartInstance()).OpenSocket()
 
-	f.setUserStatus(f.buyer, apitypes.UserStatusSuspended)
+	f.SetUserStatus(f.buyer, apitypes.UserStatusSuspended)
 
 	assert.Equal(t, closeSuspended, f.buyerSocket.WaitForClose())
 	assert.Equal(t, closeSuspended, remoteSocket.WaitForClose())
@@ -189,7 +189,7 @@ func TestMetricsCountOpenSockets(t *testing.T) {
 	f := startChat(t, enableMetrics)
 	assert.Contains(t, scrapeMetrics(f.Env), "\ndogear_open_sockets 2\n")
 
-	f.setUserStatus(f.buyer, apitypes.UserStatusSuspended)
+	f.SetUserStatus(f.buyer, apitypes.UserStatusSuspended)
 
 	testenv.WaitUntil(t, "the gauge drops", func() bool { return strings.Contains(scrapeMetrics(f.Env), "\ndogear_open_sockets 1\n") })
 }

@@ -12,6 +12,7 @@ import (
 
 	"dogear/server/internal/catalogimport"
 	"dogear/server/internal/isbn"
+	"dogear/server/internal/propertytest"
 )
 
 const (
@@ -105,7 +106,7 @@ func TestParseNamesWhyAFileCannotBeRead(t *testing.T) {
 }
 
 func TestParseReadsBackAnyTitleInAnyColumnOrder(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		title := rapid.StringMatching(`[a-zé",;']{3,20}( [a-z",;]{1,9}){0,3}`).Draw(t, "title")
 		cells := map[string]string{"course": "CHM 113", "isbn": "9780134042282", "title": title}
 		names := rapid.Permutation([]string{"course", "isbn", "title"}).Draw(t, "names")

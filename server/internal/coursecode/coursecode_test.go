@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"dogear/server/internal/coursecode"
+	"dogear/server/internal/propertytest"
 	"dogear/server/internal/validationcases"
 )
 
@@ -21,7 +22,7 @@ func TestParseAgreesWithTheSharedCases(t *testing.T) {
 }
 
 func TestParseIgnoresCaseAndSpacing(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		letters := rapid.StringMatching(`[a-zA-Z]{2,4}`).Draw(t, "letters")
 		digits := rapid.StringMatching(`[0-9]{3}`).Draw(t, "digits")
 		space := rapid.SampledFrom([]string{"", " "}).Draw(t, "space")

@@ -11,6 +11,7 @@ import (
 	"pgregory.net/rapid"
 
 	"dogear/server/internal/cursor"
+	"dogear/server/internal/propertytest"
 )
 
 func getPosition(row int) cursor.Position {
@@ -18,7 +19,7 @@ func getPosition(row int) cursor.Position {
 }
 
 func TestDecodeRestoresTheEncodedPosition(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		expected := cursor.Position{
 			Time:   time.UnixMicro(rapid.Int64Range(0, 1<<53).Draw(t, "microseconds")).UTC(),
 			Number: int(rapid.Int32().Draw(t, "number")),

@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"dogear/server/internal/isbn"
+	"dogear/server/internal/propertytest"
 	"dogear/server/internal/validationcases"
 )
 
@@ -34,7 +35,7 @@ func TestParseAgreesWithTheSharedCases(t *testing.T) {
 }
 
 func TestEveryBodyHasExactlyOneCheckDigit(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		body := rapid.StringMatching(`(97[89])?[0-9]{9}`).Draw(t, "body")
 
 		assert.Len(t, listValidCompletions(body), 1)
@@ -42,7 +43,7 @@ func TestEveryBodyHasExactlyOneCheckDigit(t *testing.T) {
 }
 
 func TestISBN10SurvivesConversionTo13AndBack(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		original := listValidCompletions(rapid.StringMatching(`[0-9]{9}`).Draw(t, "body"))[0]
 
 		converted, isValid := isbn.Parse(original.To13())

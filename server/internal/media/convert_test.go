@@ -16,6 +16,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
+
+	"dogear/server/internal/propertytest"
 )
 
 func TestEveryExifOrientationComesOutUprightInBothSizes(t *testing.T) {
@@ -156,7 +158,7 @@ func TestAConversionWaitsForMemoryUntilItsRequestEnds(t *testing.T) {
 
 func TestACorruptHeaderGivesAPhotoOrAClientError(t *testing.T) {
 	original := addExif(encodeTestJPEG(t, image.NewRGBA(image.Rect(0, 0, 8, 8))), binary.LittleEndian, 6, "")
-	rapid.Check(t, func(property *rapid.T) {
+	propertytest.Check(t, func(property *rapid.T) {
 		content := bytes.Clone(original)
 		for index, value := range rapid.MapOfN(rapid.IntRange(2, 60), rapid.Byte(), 1, 4).Draw(property, "changes") {
 			content[index] = value

@@ -7,6 +7,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"dogear/server/internal/propertytest"
 )
 
 func TestNormalizeFoldsCaseAccentsPunctuationAndSpace(t *testing.T) {
@@ -26,7 +28,7 @@ func TestBuildTextHoldsBothISBNFormsAndBothCourseForms(t *testing.T) {
 }
 
 func TestANormalizedQueryNeverHoldsTheFieldSeparator(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		assert.NotContains(t, Normalize(rapid.String().Draw(t, "query")), fieldSeparator)
 	})
 }
@@ -48,7 +50,7 @@ func TestAQueryOfShortWordsHasNoCloseMatches(t *testing.T) {
 }
 
 func TestAWordWithOneTypoHasAPatternOfTheIntendedWord(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		word := rapid.StringMatching(`[a-eж]{4,9}`).Draw(t, "word")
 		characters := strings.Split(word, "")
 		index := rapid.IntRange(0, len(characters)-2).Draw(t, "index")

@@ -12,6 +12,7 @@ import (
 	"pgregory.net/rapid"
 
 	"dogear/server/internal/apitypes"
+	"dogear/server/internal/propertytest"
 )
 
 func FuzzParseFrame(f *testing.F) {
@@ -38,7 +39,7 @@ func FuzzParseFrame(f *testing.F) {
 }
 
 func TestParseFrameReadsBackAnySend(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		sent := apitypes.MessageSendEvent{
 			Type:           apitypes.MessageSendEventTypeMessageSend,
 			ClientID:       rapid.StringN(1, 64, -1).Draw(t, "clientID"),

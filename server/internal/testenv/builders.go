@@ -53,6 +53,12 @@ func (e *Env) CreateSession(student *Student, instance *Instance) *Student {
 	return &signedIn
 }
 
+// SetUserStatus suspends or restores student, as a moderator does.
+func (e *Env) SetUserStatus(student *Student, status apitypes.UserStatus) {
+	e.t.Helper()
+	e.Exec("UPDATE users SET status = ? WHERE id = ?", status, student.ID)
+}
+
 // CreateUpload inserts an unclaimed upload, without files in the bucket, and returns its key.
 func (e *Env) CreateUpload(uploader *Student) string {
 	e.t.Helper()

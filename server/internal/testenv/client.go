@@ -13,6 +13,10 @@ import (
 	"dogear/server/internal/apitypes"
 )
 
+// largeBodyBytes is the size above which a body waits for 100 Continue. Otherwise the write of a
+// refused body races the reply.
+const largeBodyBytes = 1 << 20
+
 // Object is a JSON request body.
 type Object = map[string]any
 
@@ -37,7 +41,7 @@ type Response struct {
 }
 
 func newClient(t *testing.T, baseURL string, secrets *secretRecorder) *Client {
-	httpClient := &http.Client{Transport: &http.Transport{}, Timeout: 3 * waitTimeout}
+	httpClient := &http.Client{Transport: &http.Transport{ExpectContinueTimeout: waitTimeout}, Timeout: 3 * waitTimeout}
 	return &Client{BaseURL: baseURL, t: t, httpClient: httpClient, secrets: secrets}
 }
 
@@ -88,6 +92,9 @@ func (c *Client) exchange(method, path, contentType string, body io.Reader) (Res
 	}
 	if contentType != "" {
 		request.Header.Set("Content-Type", contentType)
+	}
+	if request.ContentLength > largeBodyBytes {
+		request.Header.Set("Expect", "100-continue")
 	}
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
