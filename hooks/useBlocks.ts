@@ -7,7 +7,7 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { Block } from '@/lib/api/types';
 import { evictUserConversations } from '@/services/chat/conversationCache';
 import { refetchListings, removeSellerFromCache } from '@/services/listingCache';
-import { updateQueries } from '@/services/updateQueries';
+import { updateLiveQueries } from '@/services/liveQueries';
 
 export function useBlocks() {
   const { api } = useAccount();
@@ -39,7 +39,7 @@ export function useUnblockUser() {
     mutationFn: (userId: string) =>
       api.DELETE('/blocks/{userId}', { params: { path: { userId } } }),
     onSuccess: (_, userId) => {
-      updateQueries<Pages<Block>>(queryClient, queryKeys.blocks, (data) =>
+      updateLiveQueries<Pages<Block>>(queryClient, queryKeys.blocks, (data) =>
         mapPageItems(data, (blocks) => blocks.filter((block) => block.blockedId !== userId)),
       );
       refetchListings(queryClient);

@@ -11,7 +11,7 @@ import type { Conversation } from '@/lib/api/types';
 import { compareByLastMessage } from '@/lib/chat/conversation';
 import { getConversationListOptions, getConversationOptions } from '@/services/chat/chatQueries';
 import { getListedConversations } from '@/services/chat/conversationCache';
-import { invalidateLiveQueries } from '@/services/chat/liveQueries';
+import { invalidateLiveQueries } from '@/services/liveQueries';
 
 /** Events change rows in place, so the cached pages are not in order. */
 function sortConversations(data: Pages<Conversation>): Conversation[] {

@@ -7,20 +7,13 @@ import {
   refetchListings,
   removeSellerFromCache,
 } from '@/services/listingCache';
-import {
-  insertNewListing,
-  refetchAfterInitialLoad,
-  refetchCourseBooks,
-} from '@/services/listingSearchCache';
+import { insertNewListing, refetchCourseBooks } from '@/services/listingSearchCache';
 
 /** Keeps cached listings in step with the server's events. */
 export function useListingSync(): void {
   const { queryClient } = useAccount();
 
-  useServerEvent('ready', () => {
-    refetchAfterInitialLoad(queryClient);
-    refetchListings(queryClient);
-  });
+  useServerEvent('ready', () => refetchListings(queryClient));
 
   useServerEvent('listing.new', ({ listing }) => {
     insertNewListing(queryClient, listing);

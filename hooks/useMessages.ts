@@ -14,8 +14,8 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { Message } from '@/lib/api/types';
 import type { MessageContent } from '@/lib/chat/queuedMessage';
 import { getMessageListOptions } from '@/services/chat/chatQueries';
-import { invalidateLiveQueries } from '@/services/chat/liveQueries';
 import { replaceMessage } from '@/services/chat/messageCache';
+import { invalidateLiveQueries } from '@/services/liveQueries';
 
 /** `data` is newest first. */
 export function useMessages(conversationId: string) {

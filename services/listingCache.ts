@@ -4,7 +4,7 @@ import { flattenPages, mapPageItems, type Pages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Listing, ListingStatus } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
-import { updateQueriesWithReplay } from '@/services/updateQueries';
+import { invalidateLiveQueries, updateLiveQueries } from '@/services/liveQueries';
 
 type ListingTransform = (listings: Listing[]) => Listing[];
 
@@ -28,7 +28,7 @@ export function patchCachedListing(
   transformListings(queryClient, (listings) =>
     listings.map((listing) => (listing.id === listingId ? { ...listing, ...patch } : listing)),
   );
-  updateQueriesWithReplay<Listing>(queryClient, queryKeys.listing(listingId), (listing) => ({
+  updateLiveQueries<Listing>(queryClient, queryKeys.listing(listingId), (listing) => ({
     ...listing,
     ...patch,
   }));
@@ -48,7 +48,7 @@ export function storeOwnListing(queryClient: QueryClient, listing: Listing): voi
 /** Refetches the listing queries on screen, and marks the others stale. */
 export function refetchListings(queryClient: QueryClient): void {
   const prefixes = [queryKeys.listingLists, queryKeys.listingDetails, queryKeys.courseBookLists];
-  prefixes.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+  prefixes.forEach((queryKey) => invalidateLiveQueries(queryClient, queryKey));
 }
 
 /** A sold listing leaves Browse and search; a removed one leaves every list. */
@@ -98,15 +98,9 @@ function transformListings(
   transform: ListingTransform,
   listKey: readonly unknown[] = queryKeys.listingLists,
 ): void {
-  updateQueriesWithReplay<Pages<Listing>>(queryClient, listKey, (data) =>
-    mapPageItems(data, transform),
-  );
-  updateQueriesWithReplay<Listing>(
-    queryClient,
-    queryKeys.listingDetails,
-    ({ details, ...listing }) => ({
-      ...listing,
-      ...(details && { details: { ...details, otherCopies: transform(details.otherCopies) } }),
-    }),
-  );
+  updateLiveQueries<Pages<Listing>>(queryClient, listKey, (data) => mapPageItems(data, transform));
+  updateLiveQueries<Listing>(queryClient, queryKeys.listingDetails, ({ details, ...listing }) => ({
+    ...listing,
+    ...(details && { details: { ...details, otherCopies: transform(details.otherCopies) } }),
+  }));
 }

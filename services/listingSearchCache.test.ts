@@ -3,12 +3,8 @@ import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { buildListing } from '@/dev/testing/builders';
 import { CURSOR_PAGINATION, flattenPages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
-import { applyListingStatus } from '@/services/listingCache';
-import {
-  insertNewListing,
-  refetchAfterInitialLoad,
-  refetchCourseBooks,
-} from '@/services/listingSearchCache';
+import { applyListingStatus, refetchListings } from '@/services/listingCache';
+import { insertNewListing, refetchCourseBooks } from '@/services/listingSearchCache';
 import { createQueryClient } from '@/services/queryClient';
 
 const queryKey = queryKeys.listingSearch({});
@@ -32,7 +28,7 @@ function createSearch() {
     async fetchPage(startFetch, page, duringFetch = () => undefined) {
       const fetching = startFetch();
       duringFetch();
-      await new Promise(setImmediate);
+      await jest.advanceTimersByTimeAsync(0);
       resolvers.shift()({ nextCursor: null, isApproximate: false, ...page });
       await fetching;
     },
@@ -80,7 +76,7 @@ it('drops a listing that is published and sold during one fetch', async () => {
 it('invalidates a first fetch that started before the socket subscribed', async () => {
   const { queryClient, observer, fetchPage } = createSearch();
 
-  await fetchPage(observer.refetch, { items: [] }, () => refetchAfterInitialLoad(queryClient));
+  await fetchPage(observer.refetch, { items: [] }, () => refetchListings(queryClient));
 
   expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });

@@ -10,11 +10,11 @@ import {
   searchListings,
 } from '@/lib/listingFilter';
 import { toIsbn13 } from '@/lib/validation/isbn';
-import { runAfterFetch, updateQueriesWithReplay } from '@/services/updateQueries';
+import { updateLiveQueries } from '@/services/liveQueries';
 
 /** Adds `listing` to every cached search that it matches. Every open app runs this: no request. */
 export function insertNewListing(queryClient: QueryClient, listing: Listing): void {
-  updateQueriesWithReplay<ListingPages>(queryClient, queryKeys.listingSearches, (data, key) => {
+  updateLiveQueries<ListingPages>(queryClient, queryKeys.listingSearches, (data, key) => {
     const filter = key.at(-1) as ListingFilter;
     return matchesFilter(listing, filter) ? insertListing(data, listing, filter.sort) : undefined;
   });
@@ -54,20 +54,4 @@ export function refetchCourseBooks(queryClient: QueryClient, isbn: string | unde
         (book) => toIsbn13(book.isbn) === toIsbn13(isbn),
       ),
   });
-}
-
-/**
- * Invalidation does not restart a query's first fetch, whose reply can lack a listing published
- * before the socket subscribed.
- */
-export function refetchAfterInitialLoad(queryClient: QueryClient): void {
-  for (const query of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.listingSearches })) {
-    if (query.state.data === undefined) {
-      runAfterFetch(query, () => {
-        void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-      });
-    }
-  }
 }

@@ -13,7 +13,7 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { Conversation } from '@/lib/api/types';
 import { formatMeetupTime } from '@/lib/chat/chatFormat';
 import { formatPrice } from '@/lib/listingFormat';
-import { invalidateLiveQueries } from '@/services/chat/liveQueries';
+import { invalidateLiveQueries } from '@/services/liveQueries';
 
 export function NextMeetupCard({ conversation }: { conversation?: Conversation }) {
   const styles = useStyles();

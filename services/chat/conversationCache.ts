@@ -5,7 +5,7 @@ import { flattenPages, mapPageItems, type Pages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Conversation, Inbox, Message } from '@/lib/api/types';
 import { withLastMessage } from '@/lib/chat/conversation';
-import { invalidateLiveQueries, updateLiveQueries } from '@/services/chat/liveQueries';
+import { invalidateLiveQueries, updateLiveQueries } from '@/services/liveQueries';
 
 export function getListedConversations(queryClient: QueryClient): Conversation[] {
   return flattenPages(queryClient.getQueryData<Pages<Conversation>>(queryKeys.conversations));

@@ -5,7 +5,7 @@ import { queryKeys } from '@/lib/api/queryKeys';
 import type { Message } from '@/lib/api/types';
 import { getContiguousSequence } from '@/lib/chat/conversation';
 import { applyLastMessage, refetchConversation } from '@/services/chat/conversationCache';
-import { invalidateLiveQueries, updateLiveQueries } from '@/services/chat/liveQueries';
+import { invalidateLiveQueries, updateLiveQueries } from '@/services/liveQueries';
 
 /** Newest first. */
 export function getCachedMessages(queryClient: QueryClient, conversationId: string): Message[] {

@@ -18,8 +18,8 @@ import {
   removeUnlistedConversations,
   updateConversation,
 } from '@/services/chat/conversationCache';
-import { invalidateLiveQueries, updateLiveQueries } from '@/services/chat/liveQueries';
 import { addMessage, getCachedMessages, replaceMessage } from '@/services/chat/messageCache';
+import { invalidateLiveQueries, updateLiveQueries } from '@/services/liveQueries';
 import type { RealtimeSocket } from '@/services/RealtimeSocket';
 import type { Account } from '@/services/SessionStore';
 

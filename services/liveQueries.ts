@@ -1,20 +1,20 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { updateQueries } from '@/services/updateQueries';
+type Update<Data> = (data: Data, queryKey: QueryKey) => Data | undefined;
 
 /**
- * Like `updateQueries`, but a fetch in flight cannot undo the edit: its reply may be older than
- * the edit, so `update` runs again on that reply. `update` must be idempotent.
+ * Edits the data of every loaded query under `queryKey`. A fetch in flight cannot undo the edit:
+ * its reply may be older, so `update` runs again on that reply. `update` must be idempotent.
  */
 export function updateLiveQueries<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  update: (data: Data) => Data | undefined,
+  update: Update<Data>,
 ): void {
-  updateQueries(queryClient, queryKey, update);
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    updateQuery(queryClient, query, update);
     if (query.state.fetchStatus !== 'idle') {
-      runAfterFetch(queryClient, query, () => updateQueries(queryClient, query.queryKey, update));
+      runAfterFetch(queryClient, query, () => updateQuery(queryClient, query, update));
     }
   }
 }
@@ -26,7 +26,10 @@ export function updateLiveQueries<Data>(
 export function invalidateLiveQueries(queryClient: QueryClient, queryKey: QueryKey): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     const invalidateQuery = () =>
-      queryClient.invalidateQueries({ queryKey: query.queryKey }, { cancelRefetch: false });
+      queryClient.invalidateQueries(
+        { queryKey: query.queryKey, exact: true },
+        { cancelRefetch: false },
+      );
 
     if (query.state.fetchStatus === 'idle') {
       void invalidateQuery();
@@ -45,4 +48,17 @@ function runAfterFetch(queryClient: QueryClient, query: Query, callback: () => v
       callback();
     }
   });
+}
+
+/** Keeps the query's age and invalidation, so that a local edit never postpones a refetch. */
+function updateQuery<Data>(queryClient: QueryClient, query: Query, update: Update<Data>): void {
+  const { data, dataUpdatedAt, isInvalidated } = query.state;
+  const updatedData = data === undefined ? undefined : update(data as Data, query.queryKey);
+  if (updatedData === undefined) {
+    return;
+  }
+  queryClient.setQueryData(query.queryKey, updatedData, { updatedAt: dataUpdatedAt });
+  if (isInvalidated) {
+    query.invalidate();
+  }
 }
