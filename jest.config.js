@@ -19,6 +19,8 @@ function createProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
+    // No test waits in real time, and no timer of a library outlives its test or fires outside `act`.
+    fakeTimers: { enableGlobally: true },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],

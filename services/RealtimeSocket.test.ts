@@ -15,7 +15,6 @@ async function startSocket() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   focusManager.setFocused(true);
   onlineManager.setOnline(true);
 });

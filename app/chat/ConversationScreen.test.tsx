@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SELLER, VIEWER } from '@/dev/testing/builders';
-import { pressButton } from '@/dev/testing/pressButton';
+import { pressButton } from '@/dev/testing/pressControl';
 import { openConversation, renderConversation, sendText } from '@/dev/testing/renderConversation';
 
 type ChatApp = Awaited<ReturnType<typeof renderConversation>>;

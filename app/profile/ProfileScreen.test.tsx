@@ -125,7 +125,9 @@ describe('a notification toggle', () => {
     fireEvent.press(await findSwitch('Course alerts'));
 
     await screen.findByText('Something went wrong. Try again.');
-    expect(await findSwitch('Course alerts')).toBeChecked();
+    await waitFor(() =>
+      expect(screen.getByRole('switch', { name: 'Course alerts' })).toBeChecked(),
+    );
   });
 });
 

@@ -13,9 +13,6 @@ function advanceTime(milliseconds) {
   act(() => jest.advanceTimersByTime(milliseconds));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('announces the message to screen readers', () => {
   renderToasts()('Marked as sold');
 

@@ -14,7 +14,6 @@ const advancePollInterval = () => act(() => jest.advanceTimersByTimeAsync(1000))
 const queryBanner = () => screen.queryByRole('button', { name: /^Notification: Maya/ });
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await AsyncStorage.clear();
   removeBanners(() => true);
   global.fetch = jest.fn(async (url) => {

@@ -8,14 +8,8 @@ import { createTestServices } from '@/dev/testing/createTestServices';
 import { createTestServer } from '@/dev/testing/server/createTestServer';
 import type { TestData } from '@/dev/testing/server/testData';
 import { SESSION_KEY } from '@/services/SessionStore';
-import { AccountStorage } from '@/services/storage/AccountStorage';
-
-const readStoredText = jest.spyOn(AccountStorage.prototype, 'readText');
 
 beforeEach(async () => {
-  // The previous test's throttled cache write would land in this test; `clear` drops later writes.
-  await Promise.all(readStoredText.mock.contexts.map((storage) => storage.clear()));
-  readStoredText.mockClear();
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

@@ -5,10 +5,6 @@ import { createTestApp } from '@/dev/testing/renderApp';
 import { postMessage } from '@/dev/testing/server/chatRoutes';
 import type { Conversation, Message } from '@/lib/api/types';
 
-// Lists render in batches from timers, which would otherwise fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** An app whose server has one conversation with `messages`, oldest first. */
 export function createChatApp(
   messages: Partial<Message>[] = [],

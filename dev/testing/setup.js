@@ -2,6 +2,9 @@ const { act, configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// A timer of the previous test, such as a throttled cache write, must not fire in this one.
+beforeEach(() => jest.clearAllTimers());
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 jest.mock('react-native-reanimated', () => ({
@@ -68,13 +71,3 @@ jest.mock('expo-linking', () => ({
 
 // TanStack Query notifies components from a timer, which is outside the test's `act` scope.
 require('@tanstack/react-query').notifyManager.setNotifyFunction(act);
-
-// These library components set state from their own timers, which no test can wrap in `act`.
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
-const logError = console.error;
-console.error = (message, ...values) => {
-  const isActWarning = String(message).includes('not wrapped in act');
-  if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(values[0])) {
-    logError(message, ...values);
-  }
-};

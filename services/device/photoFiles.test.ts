@@ -93,9 +93,6 @@ test('deleting a photo is idempotent', async () => {
 });
 
 describe('uploading', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   function startUpload() {
     const transfer = { onProgress: jest.fn() };
     jest.spyOn(File.prototype, 'upload').mockImplementation(
