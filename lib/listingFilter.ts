@@ -4,6 +4,7 @@ import { flattenPages } from '@/lib/api/pagination';
 import type { ListingFilter } from '@/lib/api/queryKeys';
 import type { Listing, ListingPage, ListingSort } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
+import { normalizeSearchText } from '@/lib/searchText';
 import { parseIsbn, toIsbn13 } from '@/lib/validation/isbn';
 import { toSingleLine } from '@/lib/validation/text';
 
@@ -16,7 +17,7 @@ export function toSearchQuery(text: string): string | undefined {
   return Array.from(toSingleLine(text)).slice(0, MAX_QUERY_LENGTH).join('') || undefined;
 }
 
-/** Mirrors `GET /listings` without its close matches and its rarer character foldings. */
+/** Mirrors `GET /listings`, except for close matches and parts of a reformatted ISBN. */
 export function matchesFilter(listing: Listing, filter: ListingFilter): boolean {
   const { q, course, isbn, sellerId, condition, maxPrice } = filter;
   return (
@@ -97,13 +98,5 @@ function matchesQuery(listing: Listing, q: string): boolean {
   const { title, authors = '', courseCodes } = listing;
   const compactCodes = courseCodes.map((code) => code.replace(' ', ''));
   const fields = [title, authors, listing.isbn ?? '', ...courseCodes, ...compactCodes];
-  return fields.some((field) => foldText(field).includes(foldText(q)));
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
+  return fields.some((field) => normalizeSearchText(field).includes(normalizeSearchText(q)));
 }

@@ -9,15 +9,12 @@ import (
 	"pgregory.net/rapid"
 
 	"dogear/server/internal/propertytest"
+	"dogear/server/internal/validationcases"
 )
 
 func TestNormalizeFoldsCaseAccentsPunctuationAndSpace(t *testing.T) {
-	for input, expected := range map[string]string{
-		"Gracián": "gracian", "Gracia\u0301n": "gracian", "World’s “Best”": `world's "best"`, "STRAßE": "strasse",
-		" a \n\u00a0b ": "a b", "1914–1945": "1914-1945", "Søren Æsop": "soren aesop", "ﬁnance": "finance",
-		"soft\u00adware": "software", "한국어": "한국어", `C++ 100%_\`: `c++ 100%_\`,
-	} {
-		assert.Equal(t, expected, Normalize(input))
+	for _, testCase := range validationcases.Load(t, "searchText") {
+		assert.Equal(t, testCase.Expected, Normalize(testCase.Input))
 	}
 }
 
