@@ -1,5 +1,6 @@
 import { ConversationList } from '@/app/chat/ConversationList';
 import { ConversationListSkeleton } from '@/app/chat/ConversationListSkeleton';
+import { UndeliverableNotice } from '@/app/chat/UndeliverableNotice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { BrandHeader } from '@/components/ui/BrandHeader';
@@ -17,6 +18,7 @@ export function MessagesScreen() {
       ) : (
         <>
           <OfflineBanner />
+          <UndeliverableNotice />
           <ConversationList conversations={query.data} query={query} />
         </>
       )}
