@@ -19,8 +19,8 @@ import { SessionStore } from '@/services/SessionStore';
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
-  const { config, tokenStore, pushClient } = services;
-  const [sessionStore] = useState(() => new SessionStore(tokenStore, config.apiUrl));
+  const { config, pushClient } = services;
+  const [sessionStore] = useState(() => new SessionStore(services));
   const [targetStore] = useState(() => new PendingTargetStore(pushClient, config.linkPrefixes));
   useEffect(() => sessionStore.start(), [sessionStore]);
   useEffect(() => targetStore.start(), [targetStore]);

@@ -4,22 +4,32 @@ import type { TokenStore } from '@/services/device/types';
 
 const STORE_KEY = 'pendingLogouts.v1';
 
-/** Tokens of sessions that were signed out on this phone and are still live on the server. */
+/**
+ * Tokens of sessions that were signed out on this phone and are still live on the server. No
+ * method rejects: after a token store failure, the queue lasts as long as the app runs.
+ */
 export class LogoutQueue {
+  private readonly tokensPromise: Promise<Set<string>>;
+
   constructor(
     private readonly tokenStore: TokenStore,
     private readonly createClient: (token: string) => ApiClient,
-  ) {}
+  ) {
+    this.tokensPromise = this.readTokens().catch(() => new Set());
+  }
 
   async add(token: string): Promise<void> {
-    await this.writeTokens([...(await this.readTokens()), token]);
+    const tokens = await this.tokensPromise;
+    await this.writeTokens(tokens.add(token));
   }
 
   /** Ends each queued session, and keeps those that the server did not answer for. */
   async flush(): Promise<void> {
-    for (const token of await this.readTokens()) {
+    const tokens = await this.tokensPromise;
+    for (const token of [...tokens]) {
       if (await this.endSession(token)) {
-        await this.writeTokens((await this.readTokens()).filter((queued) => queued !== token));
+        tokens.delete(token);
+        await this.writeTokens(tokens);
       }
     }
   }
@@ -33,11 +43,11 @@ export class LogoutQueue {
     }
   }
 
-  private async readTokens(): Promise<string[]> {
-    return JSON.parse((await this.tokenStore.getItem(STORE_KEY)) ?? '[]') as string[];
+  private async readTokens(): Promise<Set<string>> {
+    return new Set(JSON.parse((await this.tokenStore.getItem(STORE_KEY)) ?? '[]') as string[]);
   }
 
-  private writeTokens(tokens: string[]): Promise<void> {
-    return this.tokenStore.setItem(STORE_KEY, JSON.stringify(tokens));
+  private writeTokens(tokens: Set<string>): Promise<void> {
+    return this.tokenStore.setItem(STORE_KEY, JSON.stringify([...tokens])).catch(() => undefined);
   }
 }

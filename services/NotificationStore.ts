@@ -4,6 +4,8 @@ import { Store } from '@/lib/Store';
 import type { PermissionStatus, PushClient } from '@/services/device/types';
 import type { AccountStorage } from '@/services/storage/AccountStorage';
 
+const STORAGE_KEY = 'notificationPrompt.v1';
+
 export type PromptReason = 'publish' | 'message' | 'course' | 'signIn';
 
 interface NotificationState {
@@ -37,7 +39,7 @@ export class NotificationStore extends Store<NotificationState> {
   async canShowPrompt(): Promise<boolean> {
     const [permission, isAnswered] = await Promise.all([
       this.pushClient.getPermission(),
-      this.storage.read<boolean>('notificationPrompt.v1'),
+      this.storage.read<boolean>(STORAGE_KEY).catch(() => false),
     ]);
     return permission === 'undetermined' && !isAnswered;
   }
@@ -56,7 +58,8 @@ export class NotificationStore extends Store<NotificationState> {
 
   readonly closePrompt = (): void => {
     this.setState({ ...this.getState(), promptReason: undefined });
-    void this.storage.write('notificationPrompt.v1', true);
+    // If this write fails, the next launch may ask again.
+    this.storage.write(STORAGE_KEY, true).catch(() => undefined);
   };
 
   /** Shows the system prompt. */

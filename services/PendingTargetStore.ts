@@ -14,7 +14,10 @@ interface PendingTargets {
   mailLink: Exclude<LinkTarget, NotificationTarget> | null;
 }
 
-/** Holds what a link or a notification tap asked for until the navigator opens it. */
+/**
+ * Holds what a link or a notification tap asked for until the navigator opens it. After a storage
+ * failure, the target lasts as long as the app runs.
+ */
 export class PendingTargetStore extends Store<PendingTargets> {
   constructor(
     private readonly pushClient: PushClient,
@@ -25,7 +28,7 @@ export class PendingTargetStore extends Store<PendingTargets> {
 
   /** Returns a function that stops listening. */
   start(): () => void {
-    void this.restoreContent();
+    this.restoreContent().catch(() => undefined);
     void Linking.getInitialURL().then((url) => this.handleUrl(url));
     const urlSubscription = Linking.addEventListener('url', ({ url }) => this.handleUrl(url));
     const removeTapListener = this.pushClient.addTapListener((target) => this.setContent(target));
@@ -38,7 +41,7 @@ export class PendingTargetStore extends Store<PendingTargets> {
 
   clearContent(): void {
     this.setState({ ...this.getState(), content: null });
-    void AsyncStorage.removeItem(STORAGE_KEY);
+    AsyncStorage.removeItem(STORAGE_KEY).catch(() => undefined);
   }
 
   clearMailLink(): void {
@@ -58,7 +61,7 @@ export class PendingTargetStore extends Store<PendingTargets> {
   }
 
   private setContent(content: NotificationTarget): void {
-    void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(content));
+    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(content)).catch(() => undefined);
     this.setState({ ...this.getState(), content });
   }
 

@@ -4,13 +4,14 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '@/dev/testing/createTestServices';
 import { createTestServer } from '@/dev/testing/server/createTestServer';
+import { hasUnconfirmedDeletion } from '@/services/accountDeletion';
 import { SessionStore } from '@/services/SessionStore';
 
 let stopStore;
 
 async function startStore(services) {
   stopStore?.();
-  const store = new SessionStore(services.tokenStore, services.config.apiUrl);
+  const store = new SessionStore(services);
   stopStore = store.start();
   await waitFor(() => expect(store.getState().status).not.toBe('loading'));
   return store;
@@ -94,7 +95,7 @@ it('leaves nothing of the account on the phone after sign-out, even from a late 
   const { store, account } = await startSignedIn();
   await account.storage.write('sendQueue.v1', ['Tuesday?']);
 
-  await store.signOut(account, 'requested');
+  await store.signOut(account);
   await account.storage.write('draft.v1', { title: 'Calculus' });
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
@@ -103,11 +104,52 @@ it('leaves nothing of the account on the phone after sign-out, even from a late 
 it('delivers an offline sign-out after a restart', async () => {
   const { server, services, store, account } = await startSignedIn();
   server.isReachable = false;
-  await store.signOut(account, 'requested');
+  await store.signOut(account);
   await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
 
   server.isReachable = true;
   await startStore(services);
 
   await waitFor(() => expect(server.getRequests('post', '/auth/logout')).not.toHaveLength(0));
+});
+
+it('signs out and tells the server when the token store cannot be written', async () => {
+  const { server, services, store, account } = await startSignedIn();
+  services.tokenStore.setItem = () => Promise.reject(new Error('keystore unavailable'));
+
+  await store.signOut(account);
+
+  expect(store.getState().status).toBe('signedOut');
+  await waitFor(() => expect(server.getRequests('post', '/auth/logout')).toHaveLength(1));
+});
+
+describe('a deletion without a reply', () => {
+  async function startWithUnconfirmedDeletion() {
+    const { server, services, store, account } = await startSignedIn();
+    await account.storage.write('sendQueue.v1', ['Tuesday?']);
+    server.isReachable = false;
+    await expect(store.deleteAccount(account)).rejects.toMatchObject({ code: 'unreachable' });
+    return { server, services, store, account };
+  }
+
+  it('erases the account from the phone when the next launch finds the session ended', async () => {
+    const { server, services } = await startWithUnconfirmedDeletion();
+    server.setError('get', '/me', 'unauthorized');
+    server.isReachable = true;
+
+    const store = await startStore(services);
+
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+    expect(store.getState().status).toBe('signedOut');
+  });
+
+  it('keeps the send queue at a later expiry when the session outlived the request', async () => {
+    const { server, store, account } = await startWithUnconfirmedDeletion();
+    server.isReachable = true;
+    await waitFor(async () => expect(await hasUnconfirmedDeletion(account.storage)).toBe(false));
+
+    await store.endSession(account.token, 'expired');
+
+    expect(await account.storage.read('sendQueue.v1')).toEqual(['Tuesday?']);
+  });
 });

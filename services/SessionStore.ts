@@ -1,12 +1,19 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import type { ApiError } from '@/lib/api/ApiError';
 import { type ApiClient, createApiClient, readBody } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/queryKeys';
 import type { Schemas } from '@/lib/api/types';
 import { Store } from '@/lib/Store';
+import {
+  hasUnconfirmedDeletion,
+  requestDeletion,
+  verifyDeletion,
+} from '@/services/accountDeletion';
 import { ConnectionMonitor } from '@/services/ConnectionMonitor';
-import type { TokenStore } from '@/services/device/types';
+import type { Services } from '@/services/device/types';
+import { deleteDraft } from '@/services/draftStore';
 import { LogoutQueue } from '@/services/LogoutQueue';
 import { createQueryClient } from '@/services/queryClient';
 import { AccountStorage } from '@/services/storage/AccountStorage';
@@ -52,14 +59,11 @@ export class SessionStore extends Store<SessionState> {
   private readonly logoutQueue: LogoutQueue;
   private deferringOperation?: Promise<unknown>;
 
-  constructor(
-    private readonly tokenStore: TokenStore,
-    private readonly apiUrl: string,
-  ) {
+  constructor(private readonly services: Services) {
     super({ status: 'loading' });
-    this.connection = new ConnectionMonitor(apiUrl);
+    this.connection = new ConnectionMonitor(services.config.apiUrl);
     this.publicApi = this.createClient();
-    this.logoutQueue = new LogoutQueue(tokenStore, (token) => this.createClient(token));
+    this.logoutQueue = new LogoutQueue(services.tokenStore, (token) => this.createClient(token));
   }
 
   /** Restores the stored session and watches the connection. Returns a function that stops. */
@@ -67,11 +71,10 @@ export class SessionStore extends Store<SessionState> {
     const stopMonitor = this.connection.start();
     const removeOnlineListener = onlineManager.subscribe((isOnline) => {
       if (isOnline) {
-        void this.logoutQueue.flush();
+        this.resumeRequests();
       }
     });
-    void this.restoreSession();
-    void this.logoutQueue.flush();
+    void this.restoreSession().then(() => this.resumeRequests());
 
     return () => {
       stopMonitor();
@@ -81,47 +84,62 @@ export class SessionStore extends Store<SessionState> {
 
   async signIn({ token, user }: Schemas['Session']): Promise<void> {
     const session: StoredSession = { userId: user.id, token };
-    await this.tokenStore.setItem(SESSION_KEY, JSON.stringify(session));
+    await this.services.tokenStore.setItem(SESSION_KEY, JSON.stringify(session));
     const account = this.createAccount(session, { isRestored: false });
     account.queryClient.setQueryData(queryKeys.me, user);
     this.connection.probeIfOffline();
     this.setState({ status: 'signedIn', account });
   }
 
-  /** Erases the account's data from the phone. The server learns of it when it is reachable. */
-  async signOut(account: Account, reason: 'requested' | 'deleted'): Promise<void> {
+  /**
+   * Erases the account's data from the phone. The server learns of it when it is reachable. Never
+   * rejects: a failure to erase one item must not keep the others, or the session.
+   */
+  async signOut(account: Account, reason: SignOutReason = 'requested'): Promise<void> {
+    const { tokenStore, photoFiles, pushClient } = this.services;
     await this.logoutQueue.add(account.token);
-    await account.storage.clear();
-    await this.tokenStore.removeItem(SESSION_KEY);
+    await Promise.allSettled([deleteDraft(account.storage, photoFiles)]);
+    await Promise.allSettled([account.storage.clear(), tokenStore.removeItem(SESSION_KEY)]);
     this.setState({ status: 'signedOut', reason });
     void this.logoutQueue.flush();
+    await Promise.allSettled([
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+      pushClient.dismissNotifications(),
+      pushClient.setBadgeCount(0),
+    ]);
+  }
+
+  deleteAccount(account: Account): Promise<void> {
+    return this.deferSessionEnd(async () => {
+      await requestDeletion(account);
+      await this.signOut(account, 'deleted');
+    });
   }
 
   /** Returns the account's address. If that account is signed in, its session ends. */
   resetPassword(body: Schemas['PasswordResetRequest']): Promise<string> {
     return this.deferSessionEnd(async () => {
       const { email } = await readBody(this.publicApi.POST('/auth/reset/confirm', { body }));
-      const state = this.getState();
-      if (state.status === 'signedIn' && getCachedEmail(state.account) === email) {
-        await this.discardSession(state.account, { reason: 'passwordReset', email });
+      const account = this.getAccount();
+      if (account !== undefined && getCachedEmail(account) === email) {
+        await this.discardSession(account, { reason: 'passwordReset', email });
       }
       return email;
     });
   }
 
-  /** Delays `endSession` until `operation` settles, for an operation that ends the session itself. */
-  deferSessionEnd<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = Promise.resolve().then(operation);
-    this.deferringOperation = Promise.allSettled([result]);
-    return result;
-  }
-
   /** Handles the server's refusal of `token`. The send queue and draft wait for the next sign-in. */
   async endSession(token: string | undefined, reason: 'expired' | 'suspended'): Promise<void> {
     await this.deferringOperation;
-    const state = this.getState();
-    if (state.status === 'signedIn' && state.account.token === token) {
-      await this.discardSession(state.account, { reason });
+    const account = this.getAccount();
+    if (account === undefined || account.token !== token) {
+      return;
+    }
+    await this.discardSession(account, { reason });
+    if (reason === 'expired' && (await hasUnconfirmedDeletion(account.storage))) {
+      // A deleted and an expired session get the same refusal, so the reason stays `expired`.
+      await this.signOut(account, reason);
     }
   }
 
@@ -136,15 +154,40 @@ export class SessionStore extends Store<SessionState> {
     }
   }
 
+  /**
+   * Delays `endSession` until `operation` settles. The server closes the socket before it replies
+   * to an operation that ends the session, which would pass for an expired session.
+   */
+  private deferSessionEnd<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = Promise.resolve().then(operation);
+    this.deferringOperation = Promise.allSettled([result]);
+    return result;
+  }
+
+  /** If a removal fails, the next launch gets the same refusal and repeats it. */
   private async discardSession(account: Account, details: Omit<SignedOutState, 'status'>) {
     this.setState({ status: 'signedOut', ...details });
-    await this.tokenStore.removeItem(SESSION_KEY);
-    await account.persistOptions.persister.removeClient();
+    await Promise.allSettled([this.services.tokenStore.removeItem(SESSION_KEY)]);
+    await Promise.allSettled([account.persistOptions.persister.removeClient()]);
+  }
+
+  private getAccount(): Account | undefined {
+    const state = this.getState();
+    return state.status === 'signedIn' ? state.account : undefined;
+  }
+
+  /** Completes what an unreachable server left open. The next connection retries a failure. */
+  private resumeRequests(): void {
+    void this.logoutQueue.flush();
+    const account = this.getAccount();
+    if (account !== undefined) {
+      verifyDeletion(account).catch(() => undefined);
+    }
   }
 
   private async restoreSession(): Promise<void> {
     // The keystore cannot decrypt a value that a backup brought from another phone.
-    const json = await this.tokenStore.getItem(SESSION_KEY).catch(() => null);
+    const json = await this.services.tokenStore.getItem(SESSION_KEY).catch(() => null);
     if (json === null) {
       this.setState({ status: 'signedOut' });
       return;
@@ -167,7 +210,7 @@ export class SessionStore extends Store<SessionState> {
 
   private createClient(token?: string): ApiClient {
     return createApiClient({
-      baseUrl: this.apiUrl,
+      baseUrl: this.services.config.apiUrl,
       token,
       onError: (error) => this.reportError(error, token),
     });

@@ -21,7 +21,7 @@ export function createQueueHarness() {
     },
   };
   const storage = {
-    read: async () => JSON.parse(storedJson),
+    read: jest.fn(async () => JSON.parse(storedJson)),
     write: jest.fn(async (_key: string, value: unknown) => {
       storedJson = JSON.stringify(value);
     }),

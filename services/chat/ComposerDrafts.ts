@@ -9,7 +9,7 @@ type DraftsByConversationId = Record<string, string>;
 export class ComposerDrafts extends Store<DraftsByConversationId> {
   constructor(private readonly storage: AccountStorage) {
     super({});
-    void this.restoreDrafts();
+    this.restoreDrafts().catch(() => undefined);
   }
 
   setDraft(conversationId: string, text: string): void {

@@ -3,9 +3,6 @@ import * as fc from 'fast-check';
 import { createQueueHarness } from '@/dev/testing/createQueueHarness';
 import { ACK_TIMEOUT_MS, MAX_INTERNAL_ERROR_COUNT } from '@/services/chat/SendQueue';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function createQueueWith(...clientIds: string[]) {
   const harness = createQueueHarness();
   await Promise.all(clientIds.map(harness.enqueue));
@@ -25,6 +22,16 @@ it('sends a message only after it is stored', async () => {
   finishWrite();
   await enqueued;
   expect(harness.getSentIds()).toEqual(['a']);
+});
+
+it('does not overwrite stored messages that it failed to read at launch', async () => {
+  const harness = await createQueueWith('a');
+  harness.storage.read.mockRejectedValueOnce(new Error('database locked'));
+  await harness.restart();
+
+  await harness.enqueue('b');
+
+  expect(harness.getStoredMessages().map(({ clientId }) => clientId)).toEqual(['a', 'b']);
 });
 
 it('reports a failed write and still sends the message', async () => {

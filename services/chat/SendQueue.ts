@@ -11,7 +11,7 @@ export const MAX_INTERNAL_ERROR_COUNT = 8;
 
 const STORAGE_KEY = 'sendQueue.v1';
 
-export interface SendQueueState {
+interface SendQueueState {
   /** Oldest first. */
   messages: QueuedMessage[];
   isRateLimited: boolean;
@@ -29,13 +29,15 @@ export class SendQueue extends Store<SendQueueState> {
   private timer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
   private isStarted = false;
+  private isRestored = false;
 
   constructor(
     private readonly socket: Pick<RealtimeSocket, 'addEventListener' | 'getState' | 'send'>,
     private readonly storage: Pick<AccountStorage, 'read' | 'write'>,
   ) {
     super({ messages: [], isRateLimited: false });
-    this.lastStorageTask = this.restoreMessages();
+    // The next write repeats a failed read.
+    this.lastStorageTask = this.restoreMessages().catch(() => undefined);
   }
 
   /** Returns a function that stops sending. */
@@ -78,6 +80,7 @@ export class SendQueue extends Store<SendQueueState> {
 
   private async restoreMessages(): Promise<void> {
     const stored = (await this.storage.read<QueuedMessage[]>(STORAGE_KEY)) ?? [];
+    this.isRestored = true;
     if (stored.length > 0) {
       this.setState({ ...this.getState(), messages: [...stored, ...this.getState().messages] });
       this.sendNext();
@@ -152,9 +155,13 @@ export class SendQueue extends Store<SendQueueState> {
   /** Writes run one after another, and never before the stored messages are read. */
   private saveMessages(messages: QueuedMessage[]): Promise<void> {
     this.setState({ ...this.getState(), messages });
-    const writeMessages = () => this.storage.write(STORAGE_KEY, this.getState().messages);
-    const task = this.lastStorageTask.then(writeMessages, writeMessages);
-    this.lastStorageTask = task;
+    const task = this.lastStorageTask.then(async () => {
+      if (!this.isRestored) {
+        await this.restoreMessages();
+      }
+      await this.storage.write(STORAGE_KEY, this.getState().messages);
+    });
+    this.lastStorageTask = task.catch(() => undefined);
     return task;
   }
 

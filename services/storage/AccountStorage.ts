@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /**
  * Each key ends in its format version. A new format takes a new key and migrates the old value,
- * except for the query cache, which the server can refill.
+ * except for the query cache, which the server can refill. storedFormats.test.ts pins each format.
  */
-const STORAGE_KEYS = [
+export const STORAGE_KEYS = [
   'queryCache.v1',
   'sendQueue.v1',
   'composerDrafts.v1',
@@ -13,9 +13,10 @@ const STORAGE_KEYS = [
   'recentSearches.v1',
   'notificationPrompt.v1',
   'dismissedSoldPrompts.v1',
+  'unconfirmedDeletion.v1',
 ] as const;
 
-export type StorageKey = (typeof STORAGE_KEYS)[number];
+type StorageKey = (typeof STORAGE_KEYS)[number];
 
 /** One account's values in AsyncStorage. */
 export class AccountStorage {
