@@ -10,7 +10,7 @@ import { type FormPhoto, getPhotoFileNames } from '@/lib/listingForm';
 import { Store } from '@/lib/Store';
 import type { PhotoFiles } from '@/services/device/types';
 
-export interface UploadProgress {
+interface UploadProgress {
   /** Starts at 1, and counts only the photos that still need an upload. */
   photoNumber: number;
   photoCount: number;

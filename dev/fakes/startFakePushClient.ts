@@ -23,7 +23,7 @@ type DevPush = {
   listingId?: string;
 };
 
-export interface FakePushClient extends PushClient {
+interface FakePushClient extends PushClient {
   fireTap(target: NotificationTarget): void;
 }
 

@@ -5,7 +5,7 @@ import { openTab } from '@/e2e/support/fixtures';
 import { getButton, getTextbox } from '@/e2e/support/locators';
 import { createUsername } from '@/e2e/support/students';
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 
 import addresses from '@/e2e/support/addresses';
 
-export interface Mail {
+interface Mail {
   subject: string;
   text: string;
   links: string[];

@@ -5,7 +5,6 @@ export type Schemas = components['schemas'];
 export type AccessCode = Schemas['AccessCode'];
 export type Block = Schemas['Block'];
 export type Book = Schemas['Book'];
-export type CampusConfig = Schemas['CampusConfig'];
 export type ClientEvent = Schemas['ClientEvent'];
 export type Condition = Schemas['Condition'];
 export type Conversation = Schemas['Conversation'];

@@ -7,7 +7,7 @@ const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_BYTES = 72;
 const EMAIL_PATTERN = /^([\w'-]+(?:\.[\w'-]+)*)(?:\+[\w'+.-]*)?@([^@]+)$/;
 
-export interface PasswordRule {
+interface PasswordRule {
   label: string;
   isMet: boolean;
 }
