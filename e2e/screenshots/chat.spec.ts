@@ -85,6 +85,10 @@ test('a conversation from empty through pending and failed', async ({ openApp })
   await seller.api.POST('/blocks', { body: { userId: buyer.id } });
   await expect(page.getByText('Conversation unavailable')).toBeVisible();
   await captureScreen(page, 'chat-conversation-unavailable');
+
+  await page.getByRole('button', { name: 'Back to Messages' }).click();
+  await expect(page.getByText('1 message not sent')).toBeVisible();
+  await captureScreen(page, 'chat-messages-undeliverable');
 });
 
 test('a seller after the meetup', async ({ openApp }) => {
