@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useToggleSaved } from '@/hooks/useSavedListings';
 import type { Listing } from '@/lib/api/types';
 import { formatAge, formatTimeAgo } from '@/lib/dateFormat';
@@ -38,6 +39,7 @@ export const ListingCard = memo(function ListingCard({
   const navigation = useNavigation();
   const toggleSaved = useToggleSaved();
   const nowMs = useCurrentTime();
+  const maxLineCount = useIsTextLarge() ? 4 : 2;
   const isOwn = listing.sellerId === useAccount().userId;
   const { id, title, status, isSaved, courseCodes, edition, createdAt } = listing;
   const course = courseCodes.find((code) => code === preferredCourse) ?? courseCodes[0];
@@ -105,10 +107,10 @@ export const ListingCard = memo(function ListingCard({
           )}
         </View>
         <View aria-hidden style={styles.texts}>
-          <Text variant="bodySmall" weight="semibold" numberOfLines={2}>
+          <Text variant="bodySmall" weight="semibold" numberOfLines={maxLineCount}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
             {[...facts, formatAge(createdAt, nowMs)].join(' · ')}
           </Text>
         </View>

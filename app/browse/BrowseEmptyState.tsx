@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyCourseState } from '@/app/browse/EmptyCourseState';
 import {
@@ -32,19 +33,22 @@ export function BrowseEmptyState({ filter, actions }: BrowseEmptyStateProps) {
     );
   }
   if (q !== undefined) {
-    return course === undefined ? (
+    const content =
+      course === undefined
+        ? {
+            message: `Nothing matches “${q}”. Try the author, the ISBN or the course code.`,
+            action: { label: 'Show all books', onPress: () => actions.search('') },
+          }
+        : {
+            message: `Nothing in ${course} matches “${q}”.`,
+            action: { label: 'Search all courses', onPress: () => actions.selectCourse() },
+          };
+    return (
       <EmptyState
         icon="search-outline"
         title="No books found"
-        message={`Nothing matches “${q}”. Try the author, the ISBN or the course code.`}
-        action={{ label: 'Show all books', onPress: () => actions.search('') }}
-      />
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title="No books found"
-        message={`Nothing in ${course} matches “${q}”.`}
-        action={{ label: 'Search all courses', onPress: () => actions.selectCourse() }}
+        {...content}
+        style={styles.aboveKeyboard}
       />
     );
   }
@@ -74,3 +78,5 @@ export function BrowseEmptyState({ filter, actions }: BrowseEmptyStateProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ aboveKeyboard: { justifyContent: 'flex-start' } });

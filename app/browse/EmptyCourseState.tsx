@@ -51,7 +51,7 @@ export function EmptyCourseState({ course, title, exitAction }: EmptyCourseState
             },
           }
         : {
-            message: `Your alert is on. We’ll tell you the moment someone lists a book for ${course}.`,
+            message: `Your alert is on for ${course}. We’ll tell you the moment someone lists a book.`,
             action: { ...exitAction, variant: 'outline' },
           };
     }

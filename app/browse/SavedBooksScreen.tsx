@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListingGrid } from '@/app/browse/grid/ListingGrid';
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -15,6 +16,7 @@ import type { Listing } from '@/lib/api/types';
 
 export function SavedBooksScreen({ navigation }: ScreenProps<'SavedBooks'>) {
   const query = useSavedListings();
+  const insets = useSafeAreaInsets();
   const toggleSaved = useToggleSaved();
   const { showToast } = useToast();
 
@@ -26,13 +28,14 @@ export function SavedBooksScreen({ navigation }: ScreenProps<'SavedBooks'>) {
   }
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <ScreenHeader title="Saved books" onBack={navigation.goBack} />
       <OfflineBanner />
       <ListingGrid
         query={query}
         queryKey={queryKeys.savedListings}
         listings={flattenPages(query.data).filter((listing) => listing.isSaved)}
+        bottomInset={insets.bottom}
         header={<View style={styles.topMargin} />}
         onUnsave={offerUndo}
         emptyState={

@@ -41,12 +41,27 @@ it('says that a hidden seller is not available', async () => {
   expect(getCardTitles()).toEqual([]);
 });
 
+it('reloads the seller and the books with one Retry', async () => {
+  const { server } = await renderListings();
+  await findCard('Calculus');
+  const restoreSellerRoute = server.setError('get', '/users/{id}', 'internal');
+  const restoreListingsRoute = server.setError('get', '/listings', 'internal');
+  await openSellerPage();
+  await screen.findByText('Couldn’t load this');
+  restoreSellerRoute();
+  restoreListingsRoute();
+
+  await pressControl('button', 'Retry');
+
+  await waitFor(() => expect(getCardTitles()).toEqual(['Organic Chemistry', 'Calculus']));
+});
+
 it('returns to Browse without the seller’s books after a block', async () => {
   await renderListings();
   await openSellerPage();
   await screen.findByText('No books sold yet');
 
-  await pressControl('button', 'More options');
+  await pressControl('button', 'Report or block');
   await pressControl('button', 'Block Maya O.');
   await pressControl('button', 'Block');
 

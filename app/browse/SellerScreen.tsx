@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListingGrid } from '@/app/browse/grid/ListingGrid';
 import { SellerSummary, SellerSummarySkeleton } from '@/app/browse/SellerSummary';
@@ -8,6 +9,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -25,6 +27,7 @@ export function SellerScreen({ navigation, route }: ScreenProps<'Seller'>) {
   const isOwnPage = userId === useAccount().userId;
   const sellerQuery = useSeller(userId);
   const listingsQuery = useListingSearch({ sellerId: userId });
+  const insets = useSafeAreaInsets();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isUnavailable = hasErrorCode(sellerQuery.error, 'not_found');
   const seller = isUnavailable ? undefined : sellerQuery.data;
@@ -34,25 +37,37 @@ export function SellerScreen({ navigation, route }: ScreenProps<'Seller'>) {
     onPress: () => navigation.popTo('Tabs', { screen: 'Browse' }),
   };
 
+  function refetchPage() {
+    void sellerQuery.refetch();
+    void listingsQuery.refetch();
+  }
+
   function renderContent() {
     if (isUnavailable) {
       return (
-        <EmptyState
-          icon="person-outline"
-          title="This seller isn’t available"
-          message="Their page and their books can’t be shown."
-          action={browseAction}
-        />
+        <FullHeightScrollView>
+          <EmptyState
+            icon="person-outline"
+            title="This seller isn’t available"
+            message="Another student may have the book you need."
+            action={browseAction}
+          />
+        </FullHeightScrollView>
       );
     }
     if (seller === undefined && sellerQuery.fetchStatus !== 'fetching') {
-      return <QueryFallback query={sellerQuery} skeleton={null} />;
+      return (
+        <FullHeightScrollView>
+          <QueryFallback query={{ ...sellerQuery, refetch: refetchPage }} skeleton={null} />
+        </FullHeightScrollView>
+      );
     }
     return (
       <ListingGrid
         query={listingsQuery}
         queryKey={queryKeys.listingSearch({ sellerId: userId })}
         listings={listings}
+        bottomInset={insets.bottom}
         header={
           <>
             {seller ? <SellerSummary seller={seller} /> : <SellerSummarySkeleton />}
@@ -77,7 +92,7 @@ export function SellerScreen({ navigation, route }: ScreenProps<'Seller'>) {
   }
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <ScreenHeader
         title="Seller"
         onBack={navigation.goBack}
@@ -86,7 +101,7 @@ export function SellerScreen({ navigation, route }: ScreenProps<'Seller'>) {
           !isOwnPage && (
             <IconButton
               icon="ellipsis-horizontal"
-              label="More options"
+              label="Report or block"
               onPress={() => setIsMenuOpen(true)}
             />
           )

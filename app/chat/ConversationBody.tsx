@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import { type FlatList, View } from 'react-native';
+import { type FlatList, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConversationFooter } from '@/app/chat/ConversationFooter';
 import { ConversationIntro } from '@/app/chat/ConversationIntro';
@@ -12,6 +13,7 @@ import { useTimeline } from '@/app/chat/useTimeline';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { useAccount } from '@/context/AccountContext';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useMessages, useSendMessage } from '@/hooks/useMessages';
@@ -21,6 +23,9 @@ import type { MessageContent } from '@/lib/chat/queuedMessage';
 import type { TimelineItem } from '@/lib/chat/timeline';
 
 const NO_MESSAGES: Message[] = [];
+
+/** The window height, divided by the font scale, that fits the listing above an open keyboard. */
+const MIN_FULL_LAYOUT_HEIGHT = 740;
 
 export function ConversationBody({ conversation }: { conversation: Conversation }) {
   const styles = useStyles();
@@ -33,6 +38,9 @@ export function ConversationBody({ conversation }: { conversation: Conversation 
   const hasClosed = useHasPassed(conversation.closesAt);
   const restriction =
     conversation.sendRestriction ?? (hasClosed ? 'conversation_closed' : undefined);
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isListingHidden = isKeyboardVisible && height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   useReadMarker(conversation.id, messages);
 
   function sendMessage(content: MessageContent) {
@@ -53,7 +61,11 @@ export function ConversationBody({ conversation }: { conversation: Conversation 
       );
     }
     if (conversation.lastSequence > 0) {
-      return <QueryFallback query={query} skeleton={<MessageListSkeleton />} />;
+      return (
+        <FullHeightScrollView>
+          <QueryFallback query={query} skeleton={<MessageListSkeleton />} />
+        </FullHeightScrollView>
+      );
     }
     return (
       restriction === undefined && (
@@ -64,9 +76,11 @@ export function ConversationBody({ conversation }: { conversation: Conversation 
 
   return (
     <>
-      <ListingSummary conversation={conversation} />
-      <OfflineBanner message="Offline – messages send when you’re back" />
-      <SoldPrompt conversation={conversation} />
+      <View style={isListingHidden && styles.hidden}>
+        <ListingSummary conversation={conversation} />
+        <OfflineBanner message="Offline – messages will send later" />
+        <SoldPrompt conversation={conversation} />
+      </View>
       <View style={styles.history}>{renderHistory()}</View>
       <ConversationFooter
         conversation={conversation}
@@ -79,5 +93,6 @@ export function ConversationBody({ conversation }: { conversation: Conversation 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  hidden: { display: 'none' },
   history: { flex: 1, overflow: 'hidden', backgroundColor: colors.chatBackground },
 }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useSyncExternalStore } from 'react';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { Dimensions } from 'react-native';
+import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 
 import { renderConversation } from '@/dev/testing/renderConversation';
 import { Store } from '@/lib/Store';
@@ -33,6 +34,9 @@ function installKeyboard() {
     const height = useSyncExternalStore(keyboard.subscribe, keyboard.getState);
     return { height: { get: () => 0 - height } };
   });
+  (useKeyboardState as jest.Mock).mockImplementation(function useVisibility(select) {
+    return select({ isVisible: useSyncExternalStore(keyboard.subscribe, keyboard.getState) > 0 });
+  });
   return keyboard;
 }
 
@@ -51,6 +55,23 @@ it('keeps the input and the latest message above the keyboard', async () => {
   expect(list).toHaveProp('inverted', true);
   expect(within(list).getAllByText(/^Text /)[0]).toHaveTextContent('Text 39');
 });
+
+it.each([
+  { height: 844, fontScale: 1, summaryCount: 1 },
+  { height: 667, fontScale: 1, summaryCount: 0 },
+  { height: 844, fontScale: 2, summaryCount: 0 },
+])(
+  'shows $summaryCount listing summaries above the keyboard at height $height and font scale $fontScale',
+  async ({ height, fontScale, summaryCount }) => {
+    Dimensions.set({ window: { width: 390, height, scale: 2, fontScale } });
+    const keyboard = installKeyboard();
+    await renderConversation([{}]);
+
+    act(() => keyboard.show());
+
+    expect(screen.queryAllByRole('button', { name: /^View listing/ })).toHaveLength(summaryCount);
+  },
+);
 
 it('renders no message row on a keystroke', async () => {
   await renderConversation([{ body: 'First' }, { body: 'Second' }]);

@@ -6,8 +6,8 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { ConversationListSkeleton } from '@/app/chat/ConversationListSkeleton';
 import { ConversationRow } from '@/app/chat/ConversationRow';
 import { NextMeetupCard } from '@/app/chat/NextMeetupCard';
+import { NextPageFooter } from '@/components/NextPageFooter';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { useTheme } from '@/components/ui/useTheme';
 import { spacing } from '@/constants/theme';
 import type { useConversations } from '@/hooks/useConversations';
@@ -37,20 +37,6 @@ export function ConversationList({ conversations, query }: ConversationListProps
     void refresh();
   }
 
-  if (conversations.length === 0) {
-    return (
-      <EmptyState
-        icon="chatbubbles-outline"
-        title="No conversations yet"
-        message="Message a seller about a book, or list one and hear from buyers here."
-        action={{
-          label: 'Browse books',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
-        }}
-      />
-    );
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -64,18 +50,24 @@ export function ConversationList({ conversations, query }: ConversationListProps
       ListHeaderComponent={
         <NextMeetupCard conversation={inboxQuery.data?.nextMeetupConversation} />
       }
+      ListEmptyComponent={
+        <EmptyState
+          icon="chatbubbles-outline"
+          title="No conversations yet"
+          message="Message a seller about a book, or list one and hear from buyers here."
+          action={{
+            label: 'Browse books',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
+          }}
+        />
+      }
       ListFooterComponent={
-        <>
-          {query.isFetchingNextPage && <ConversationListSkeleton rowCount={1} />}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <Notice
-              tone="error"
-              message="Couldn’t load older conversations."
-              action={{ label: 'Retry', onPress: () => void query.fetchNextPage() }}
-              style={styles.notice}
-            />
-          )}
-        </>
+        <NextPageFooter
+          query={query}
+          itemsLabel="conversations"
+          skeleton={<ConversationListSkeleton rowCount={1} />}
+          noticeStyle={styles.notice}
+        />
       }
       refreshControl={
         <RefreshControl
@@ -91,6 +83,6 @@ export function ConversationList({ conversations, query }: ConversationListProps
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
   notice: { margin: spacing.screen },
 });

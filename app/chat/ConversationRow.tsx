@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListingPhoto } from '@/components/ListingPhoto';
 import { StatusBadge } from '@/components/StatusBadge';
@@ -12,15 +12,13 @@ import { useAccount } from '@/context/AccountContext';
 import { useChat } from '@/context/ChatContext';
 import { useStore } from '@/context/useStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Conversation } from '@/lib/api/types';
 import { formatLastMessageTime, formatPreview, formatQueuedPreview } from '@/lib/chat/chatFormat';
 import { getUnreadCount } from '@/lib/chat/conversation';
 import { STATUS_LABELS } from '@/lib/listingFormat';
 
 export const THUMBNAIL_SIZE = { width: 54, height: 64 };
-
-/** At a larger scale the badge and the time leave no room for the name on their line. */
-const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
@@ -29,7 +27,7 @@ export const ConversationRow = memo(function ConversationRow({
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isTextLarge = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const { userId } = useAccount();
   const { id, listing, otherUser, lastMessageAt } = conversation;
   const unreadCount = getUnreadCount(conversation, userId);

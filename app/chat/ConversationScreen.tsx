@@ -5,6 +5,7 @@ import { KeyboardInsetView } from '@/app/chat/KeyboardInsetView';
 import { MessageListSkeleton } from '@/app/chat/MessageListSkeleton';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryFallback } from '@/components/QueryFallback';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { useConversation } from '@/hooks/useConversations';
 import { hasErrorCode } from '@/lib/api/ApiError';
@@ -18,10 +19,15 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
     if (conversation !== undefined) {
       return <ConversationBody key={conversationId} conversation={conversation} />;
     }
-    if (hasErrorCode(query.error, 'not_found')) {
-      return <ConversationUnavailable conversationId={conversationId} />;
-    }
-    return <QueryFallback query={query} skeleton={<MessageListSkeleton />} />;
+    return (
+      <FullHeightScrollView>
+        {hasErrorCode(query.error, 'not_found') ? (
+          <ConversationUnavailable conversationId={conversationId} />
+        ) : (
+          <QueryFallback query={query} skeleton={<MessageListSkeleton />} />
+        )}
+      </FullHeightScrollView>
+    );
   }
 
   return (

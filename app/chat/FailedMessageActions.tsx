@@ -14,10 +14,11 @@ import type { ErrorCode } from '@/lib/api/types';
 interface FailedMessageActionsProps {
   clientId: string;
   errorCode: ErrorCode;
-  canRetry: boolean;
+  /** A closed conversation takes no retry, and its footer gives the reason. */
+  isClosed: boolean;
 }
 
-export function FailedMessageActions({ clientId, errorCode, canRetry }: FailedMessageActionsProps) {
+export function FailedMessageActions({ clientId, errorCode, isClosed }: FailedMessageActionsProps) {
   const { sendQueue } = useChat();
   const showErrorToast = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -26,9 +27,11 @@ export function FailedMessageActions({ clientId, errorCode, canRetry }: FailedMe
 
   return (
     <View style={styles.container}>
-      <Text variant="caption" weight="semibold" color="danger" align="right">
-        {reason}
-      </Text>
+      {!isClosed && (
+        <Text variant="caption" weight="semibold" color="danger" align="right">
+          {reason}
+        </Text>
+      )}
       <View style={styles.actions}>
         <InlineAction
           icon="trash-outline"
@@ -36,7 +39,7 @@ export function FailedMessageActions({ clientId, errorCode, canRetry }: FailedMe
           color="textSecondary"
           onPress={() => setIsConfirming(true)}
         />
-        {canRetry && (
+        {!isClosed && (
           <InlineAction
             icon="refresh"
             label="Retry"

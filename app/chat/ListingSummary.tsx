@@ -8,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Conversation } from '@/lib/api/types';
 import { formatPrice, STATUS_LABELS } from '@/lib/listingFormat';
 
@@ -15,6 +16,7 @@ export function ListingSummary({ conversation }: { conversation: Conversation })
   const styles = useStyles();
   const navigation = useNavigation();
   const { userId } = useAccount();
+  const isTextLarge = useIsTextLarge();
   const { listing, listingId, buyerId, otherUser } = conversation;
   const detail =
     listing.status === 'reserved' && listing.isReservedForBuyer
@@ -22,18 +24,22 @@ export function ListingSummary({ conversation }: { conversation: Conversation })
       : listing.courseCodes.join(', ');
   const subtitle = [formatPrice(listing.priceDollars), detail].filter(Boolean).join(' · ');
 
+  const badge = <StatusBadge status={listing.status} />;
   const content = (
     <>
-      <ListingPhoto photoKey={listing.photoKey} style={styles.thumbnail} />
+      {!isTextLarge && <ListingPhoto photoKey={listing.photoKey} style={styles.thumbnail} />}
       <View style={styles.texts}>
         <Text variant="bodySmall" weight="bold" numberOfLines={1}>
           {listing.title}
         </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
-          {subtitle}
-        </Text>
+        <View style={styles.subtitleRow}>
+          <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.texts}>
+            {subtitle}
+          </Text>
+          {isTextLarge && badge}
+        </View>
       </View>
-      <StatusBadge status={listing.status} />
+      {!isTextLarge && badge}
     </>
   );
 
@@ -68,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   thumbnail: { width: 42, height: 50, borderRadius: radii.badge },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 }));

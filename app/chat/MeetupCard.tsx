@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Schemas } from '@/lib/api/types';
 import { formatMeetupTime } from '@/lib/chat/chatFormat';
 import type { TimelineItem } from '@/lib/chat/timeline';
@@ -30,6 +31,7 @@ interface MeetupCardProps {
 
 export function MeetupCard({ item, meetup, otherName, isClosed }: MeetupCardProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { author, messageId, meetupState = 'proposed' } = item;
   const nowMs = useCurrentTime();
   const hasExpired = meetupState === 'proposed' && Date.parse(meetup.meetupAt) <= nowMs;
@@ -49,6 +51,7 @@ export function MeetupCard({ item, meetup, otherName, isClosed }: MeetupCardProp
             styles.date,
             author === 'viewer' && styles.ownDate,
             isAccepted && styles.accepted,
+            isTextLarge && styles.hidden,
           ]}
         >
           <Text variant="badge" color={dateColor}>
@@ -95,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   ownDate: { backgroundColor: colors.cardBackground },
   accepted: { backgroundColor: colors.primary },
+  hidden: { display: 'none' },
   dayNumber: { marginTop: -2 },
   texts: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -46,7 +46,7 @@ export const MessageRow = memo(function MessageRow({ item, otherName, isClosed }
         </View>
       )}
       {errorCode !== undefined && (
-        <FailedMessageActions clientId={clientId} errorCode={errorCode} canRetry={!isClosed} />
+        <FailedMessageActions clientId={clientId} errorCode={errorCode} isClosed={isClosed} />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { UndeliverableNotice } from '@/app/chat/UndeliverableNotice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { BrandHeader } from '@/components/ui/BrandHeader';
+import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { useConversations } from '@/hooks/useConversations';
 
@@ -14,7 +15,9 @@ export function MessagesScreen() {
     <Screen edges={[]} statusBarStyle="light">
       <BrandHeader title="Messages" />
       {query.data === undefined ? (
-        <QueryFallback query={query} skeleton={<ConversationListSkeleton />} />
+        <FullHeightScrollView>
+          <QueryFallback query={query} skeleton={<ConversationListSkeleton />} />
+        </FullHeightScrollView>
       ) : (
         <>
           <OfflineBanner />

@@ -67,7 +67,7 @@ function SoldQuestion({ conversation, meetupMessageId }: SoldQuestionProps) {
       <ConfirmDialog
         isOpen={isConfirming}
         title="Mark as sold?"
-        message="It leaves Browse, and everyone who asked about it is told. You can’t undo this."
+        message="We’ll take it off Browse and tell everyone who asked about it. You can’t undo this."
         confirmLabel="Yes, it sold"
         isLoading={isPending}
         error={error}

@@ -172,5 +172,5 @@ test('Messages and an unopened conversation open after an offline cold start', a
   await openConversation(page, 'Alex R.');
 
   await expect(getHistoryText(page, 'Which edition is it?')).toBeVisible();
-  await expect(page.getByText('Offline – messages send when you’re back')).toBeVisible();
+  await expect(page.getByText('Offline – messages will send later')).toBeVisible();
 });

@@ -70,7 +70,7 @@ test('a conversation from empty through pending and failed', async ({ openApp })
   await expect(getHistoryText(page, /· Sent$/)).toBeVisible();
   await setServerReachable(page, false);
   await sendText(page, 'Could we do 3 instead?');
-  await expect(page.getByText('Offline – messages send')).toBeVisible();
+  await expect(page.getByText('Offline – messages will send later')).toBeVisible();
   await captureScreen(page, 'chat-conversation-offline');
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'chat-messages-offline');
@@ -102,7 +102,7 @@ test('a seller after the meetup', async ({ openApp }) => {
     body: { meetupState: 'accepted' },
   });
   runSql(`UPDATE messages SET meetup_at = now() - interval '1 hour' WHERE id = '${id}'`);
-  const page = await openApp({ student: seller });
+  const page = await openApp({ student: seller, storage: NOTIFICATIONS_DENIED });
   await openConversation(page, 'Alex R.');
   await expect(page.getByText('Did the book sell?')).toBeVisible();
   await captureScreen(page, 'chat-conversation-seller');
@@ -113,6 +113,17 @@ test('a seller after the meetup', async ({ openApp }) => {
   await expect(getHistoryText(page, /was sold/)).toBeVisible();
   await expect(page.getByText('Marked as sold')).toBeHidden();
   await captureScreen(page, 'chat-conversation-sold');
+});
+
+test('a conversation with a deleted user', async ({ openApp }) => {
+  const { buyer, seller, conversationId } = await createChat();
+  await sendMessage(buyer, conversationId, 'Is it still available?');
+  await sendMessage(seller, conversationId, 'Yes, it is.');
+  await seller.api.DELETE('/me');
+  const page = await openApp({ student: buyer });
+  await openConversation(page, 'Deleted user');
+  await expect(page.getByText('This person deleted their account.')).toBeVisible();
+  await captureScreen(page, 'chat-conversation-deleted-user');
 });
 
 test('a conversation while loading and after an error', async ({ openApp }) => {

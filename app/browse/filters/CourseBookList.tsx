@@ -8,6 +8,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useCourseBooks } from '@/hooks/useCourses';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { CourseBook } from '@/lib/api/types';
 import { formatCount, formatEdition, formatPrice } from '@/lib/listingFormat';
 
@@ -62,6 +63,7 @@ interface BookTileProps {
 
 function BookTile({ book, isSelected, onPress }: BookTileProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { title, authors, isRequired } = book;
   const edition = book.edition && formatEdition(book.edition);
   const requirement = isRequired === undefined ? undefined : isRequired ? 'Required' : 'Optional';
@@ -74,10 +76,10 @@ function BookTile({ book, isSelected, onPress }: BookTileProps) {
       aria-checked={isSelected}
       aria-label={[title, edition, requirement, availability].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isTextLarge && styles.wideTile, isSelected && styles.selectedTile]}
     >
       <View style={styles.texts}>
-        <Text variant="bodySmall" weight="bold" numberOfLines={2}>
+        <Text variant="bodySmall" weight="bold" numberOfLines={isTextLarge ? 3 : 2}>
           {title}
         </Text>
         {byline !== '' && (
@@ -118,6 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.cardBackground,
   },
+  wideTile: { width: 290 },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.surface },
   texts: { flexGrow: 1, gap: 2 },
   footer: {

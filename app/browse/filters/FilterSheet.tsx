@@ -80,7 +80,7 @@ function FilterForm({ refinements, onApply }: FilterFormProps) {
           onChange={form.handleChange('sort')}
         />
       </Field>
-      <Field label="Condition">
+      <Field label="Condition" style={styles.conditions}>
         <ChipGroup label="Condition">
           {CONDITIONS.map((condition) => (
             <Chip
@@ -113,6 +113,8 @@ function FilterForm({ refinements, onApply }: FilterFormProps) {
 }
 
 const styles = StyleSheet.create({
+  // Lets all five chips share one line at 390 points.
+  conditions: { marginRight: -spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   reset: { flexGrow: 1 },
   apply: { flexGrow: 3 },

@@ -5,8 +5,8 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { CELL_PADDING, COLUMN_COUNT, LIST_PADDING } from '@/app/browse/grid/gridLayout';
 import { GridSkeleton } from '@/app/browse/grid/GridSkeleton';
-import { NextPageFooter } from '@/app/browse/grid/NextPageFooter';
 import { ListingCard } from '@/components/ListingCard';
+import { NextPageFooter } from '@/components/NextPageFooter';
 import { QueryFallback } from '@/components/QueryFallback';
 import { useTheme } from '@/components/ui/useTheme';
 import { spacing } from '@/constants/theme';
@@ -14,7 +14,7 @@ import { usePaging } from '@/hooks/usePaging';
 import type { Listing } from '@/lib/api/types';
 import type { ListingPages } from '@/lib/listingFilter';
 
-/** An inserted item moves every later one to the other column, so no anchor item keeps its place. */
+/** An inserted item moves every later one to the other column, so no anchor item keeps its position. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ListingGridProps extends Pick<FlashListProps<Listing>, 'onScroll'> {
@@ -26,6 +26,8 @@ interface ListingGridProps extends Pick<FlashListProps<Listing>, 'onScroll'> {
   header?: ReactNode;
   emptyState: ReactElement;
   preferredCourse?: string;
+  /** Extra space after the last row, for a grid that extends under the home indicator. */
+  bottomInset?: number;
   onUnsave?(listing: Listing): void;
   /** Called on pull to refresh, to refetch what `header` shows. */
   onRefresh?(): void;
@@ -39,6 +41,7 @@ export function ListingGrid({
   header,
   emptyState,
   preferredCourse,
+  bottomInset,
   onUnsave,
   onRefresh,
   onScroll,
@@ -72,7 +75,14 @@ export function ListingGrid({
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View style={styles.empty}>{renderEmptyContent()}</View>}
-      ListFooterComponent={<NextPageFooter query={query} />}
+      ListFooterComponent={
+        <NextPageFooter
+          query={query}
+          itemsLabel="books"
+          skeleton={<GridSkeleton label="Loading more books" rowCount={1} />}
+          noticeStyle={styles.notice}
+        />
+      }
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -91,7 +101,8 @@ export function ListingGrid({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+      tabIndex={0}
       testID="listing-grid"
     />
   );
@@ -101,6 +112,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: LIST_PADDING },
   empty: { flexGrow: 1, marginHorizontal: -LIST_PADDING },
   skeleton: { paddingHorizontal: LIST_PADDING },
+  notice: { marginHorizontal: CELL_PADDING, marginBottom: spacing.screen },
   header: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.screen },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BarcodeScannerModal } from '@/components/BarcodeScannerModal';
 import { BrandHeader } from '@/components/ui/BrandHeader';
@@ -11,6 +11,9 @@ import { InlineAction } from '@/components/ui/InlineAction';
 import { Logo } from '@/components/ui/Logo';
 import { TextInput } from '@/components/ui/TextInput';
 import { radii, spacing } from '@/constants/theme';
+
+/** The window width, divided by the font scale, below which the long placeholder is clipped. */
+const MIN_LONG_PLACEHOLDER_WIDTH = 375;
 
 interface SearchHeaderProps {
   text: string;
@@ -36,6 +39,8 @@ export function SearchHeader({
   const styles = useStyles();
   const navigation = useNavigation();
   const [isScannerOpen, setIsScannerOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LONG_PLACEHOLDER_WIDTH;
 
   return (
     <BrandHeader style={styles.header}>
@@ -54,7 +59,7 @@ export function SearchHeader({
           <TextInput
             role="searchbox"
             aria-label="Search books"
-            placeholder="Title, author, ISBN or course"
+            placeholder={isNarrow ? 'Search' : 'Title, author, ISBN or course'}
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="search"
