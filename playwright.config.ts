@@ -19,7 +19,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Font hinting rounds each glyph to whole pixels, which makes word spacing uneven.
+      args: ['--disable-quic', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

@@ -61,6 +61,10 @@ test('refused links', async ({ openApp }) => {
   await page.goto('/activate?token=expired');
   await captureWithText(page, 'This link has expired', 'link-expired');
 
+  await page.route('**/auth/activate', () => undefined, { times: 1 });
+  await page.goto('/activate?token=pending');
+  await captureWithText(page, 'Activating your account', 'activating');
+
   await setServerReachable(page, false);
   await page.goto('/activate?token=unknown');
   await captureWithText(page, 'Couldn’t activate your account', 'link-unreachable');

@@ -1,9 +1,15 @@
+import { captureFallbacks } from '@/e2e/support/captureFallbacks';
 import { captureScreen } from '@/e2e/support/captureScreen';
 import { expect, type OpenApp, openTab, test } from '@/e2e/support/fixtures';
 import { getButton, getTextbox } from '@/e2e/support/locators';
 import { setServerReachable } from '@/e2e/support/network';
 import { addPhotos, fillSellForm, scanBarcode } from '@/e2e/support/sellForm';
-import { createStudent, publishListing, updateListing } from '@/e2e/support/students';
+import {
+  createCourseCode,
+  createStudent,
+  publishListing,
+  updateListing,
+} from '@/e2e/support/students';
 
 const OPTIONAL_SECTION = 'ISBN, authors, edition and notes';
 
@@ -47,6 +53,33 @@ test('filling the form', async ({ openApp }) => {
 
   await getButton(page, 'Discard draft').click();
   await captureScreen(page, 'sell-discard');
+});
+
+test('loading the draft', async ({ openApp }) => {
+  const page = await openApp({ student: await createStudent('Sam S.') });
+  await expect(page.getByRole('tab', { name: 'Sell' })).toBeVisible();
+  await page.evaluate(() => {
+    // AsyncStorage resolves with the value of `getItem`, so a pending promise stalls the read.
+    Object.assign(Storage.prototype, { getItem: () => new Promise(() => undefined) });
+  });
+  await openTab(page, 'Sell');
+  await expect(page.getByRole('progressbar', { name: 'Loading the form' })).toBeVisible();
+  await captureScreen(page, 'sell-loading', { isAnimated: true });
+});
+
+test('a seller with saved courses', async ({ openApp }) => {
+  const student = await createStudent('Sam S.');
+  const savedCourses = Array.from({ length: 3 }, createCourseCode);
+  await student.api.PATCH('/me', { body: { savedCourses } });
+  const page = await openApp({ student });
+  await openTab(page, 'Sell');
+  await expect(getButton(page, `Add ${savedCourses[0]}`)).toBeVisible();
+  await captureScreen(page, 'sell-saved-courses');
+
+  await fillSellForm(page, `${savedCourses[0]} `);
+  await getButton(page, 'Publish').click();
+  await expect(getButton(page, 'List another')).toBeVisible();
+  await captureScreen(page, 'sell-published');
 });
 
 test('a denied permission', async ({ openApp }) => {
@@ -108,4 +141,23 @@ test('editing', async ({ openApp }) => {
   await updateListing(student, id, { status: 'sold' });
   await expect(page.getByText('This listing has ended')).toBeVisible();
   await captureScreen(page, 'edit-listing-ended');
+});
+
+test('Edit listing while loading and after an error', async ({ openApp }) => {
+  const student = await createStudent('Sam S.');
+  const { id } = await publishListing(student);
+  const page = await openApp({ student, path: `/l/${id}` });
+  await getButton(page, 'Edit').click();
+  await expect(getButton(page, 'Save changes')).toBeVisible();
+
+  // The screen starts from the cached listing, which only a 404 reply evicts. A status change
+  // makes the app refetch it.
+  const json = { code: 'not_found', message: 'Not found' };
+  await page.route(`**/listings/${id}`, (route) => route.fulfill({ status: 404, json }));
+  await updateListing(student, id, { status: 'reserved' });
+  await expect(page.getByText('This listing has ended')).toBeVisible();
+
+  await captureFallbacks(page, 'edit-listing', `**/listings/${id}`, () =>
+    updateListing(student, id, { status: 'active' }),
+  );
 });

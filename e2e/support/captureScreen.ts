@@ -23,8 +23,10 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await page.mouse.move(0, 0);
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
-    await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    // A render before the next frame, such as one after a resize, can lose the scheme's change event.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.setViewportSize(viewport);
     const image = options.isAnimated ? await page.screenshot() : await takeStableScreenshot(page);
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.${suffix}.png`), image);
     if (suffix !== 'narrow') {
