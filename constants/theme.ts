@@ -9,7 +9,7 @@ const lightColors = {
   tint: '#E8F0DE',
   onTint: '#345635',
   border: 'rgba(74, 124, 89, 0.18)',
-  skeleton: '#E8F0DE',
+  skeleton: '#DFE9D5',
   backdrop: 'rgba(13, 43, 29, 0.5)',
 
   text: '#0D2B1D',
@@ -121,3 +121,6 @@ export const shadows = { floating: '0 6px 20px rgba(0, 0, 0, 0.22)' } as const;
 
 /** Upper bound of the system text scale; larger factors break single words across lines. */
 export const MAX_FONT_SCALE = 2;
+
+/** Upper bound of the text scale in bars, overlays and screen titles. */
+export const COMPACT_FONT_SCALE = 1.35;

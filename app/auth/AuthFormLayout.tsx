@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { AuthForm } from '@/app/auth/useAuthForm';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { hasErrorCode } from '@/lib/api/ApiError';
@@ -42,8 +42,7 @@ export function AuthFormLayout<Values extends FormikValues>({
   const footer = (
     <>
       {error !== undefined && !hasFieldError && !isErrorHandled && (
-        <Notice
-          tone="error"
+        <SubmitError
           message={getErrorMessage(error)}
           action={canRetry ? { label: 'Retry', onPress: submitForm } : undefined}
         />

@@ -49,7 +49,7 @@ function SuspensionNotice() {
       tone="error"
       title="Account suspended"
       message={`A moderator suspended your account. If this is a mistake, write to ${supportEmail ?? 'support'}.`}
-      action={{ label: 'Contact', onPress: contactSupport }}
+      action={{ label: 'Contact support', onPress: contactSupport }}
     />
   );
 }

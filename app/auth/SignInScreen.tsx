@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AuthFormLayout } from '@/app/auth/AuthFormLayout';
 import { EmailField } from '@/app/auth/EmailField';
@@ -62,15 +62,26 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />
-      <InlineAction
-        label="Forgot password?"
-        style={styles.forgotPassword}
-        onPress={() => navigation.navigate('ForgotPassword', { email })}
-      />
+      <View style={styles.links}>
+        <InlineAction
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email })}
+        />
+        {/* A shared link opens Sign in directly, also for a student without an account. */}
+        {knownEmail === undefined && (
+          <InlineAction label="Create an account" onPress={() => navigation.replace('SignUp')} />
+        )}
+      </View>
     </AuthFormLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    marginVertical: -spacing.md,
+  },
 });

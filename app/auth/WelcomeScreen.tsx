@@ -18,15 +18,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             Your textbooks are already on campus
           </Text>
           <Text color="textSecondary" align="center">
-            Buy and sell with students at your university. No fees, no shipping. Just meet and pay
-            cash.
+            Buy and sell with students at your university. No&nbsp;fees, no shipping. Just meet and
+            pay cash.
           </Text>
         </View>
-        <BottomBar hasDivider={false} style={styles.actions}>
-          <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
-          <Button label="Sign in" variant="outline" onPress={() => navigation.navigate('SignIn')} />
-        </BottomBar>
       </ScrollView>
+      <BottomBar hasDivider={false} style={styles.actions}>
+        <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
+        <Button label="Sign in" variant="outline" onPress={() => navigation.navigate('SignIn')} />
+      </BottomBar>
     </Screen>
   );
 }
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   pitch: {
     gap: 10,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.xl,
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
   },

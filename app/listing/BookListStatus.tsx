@@ -8,12 +8,9 @@ import { durations, radii, shadows, spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatBookLists } from '@/lib/listingFormat';
 
-/** The labels lie over the photo, whose height does not grow with the text. */
-const MAX_LABEL_FONT_SCALE = 1.3;
-
 const TONE_STYLES = {
-  match: { fill: 'brand', content: 'onBrand', icon: 'checkmark-circle', iconColor: 'accent' },
-  mismatch: { fill: 'warning', content: 'onWarning', icon: 'warning', iconColor: 'onWarning' },
+  match: { fill: 'photoControl', content: 'brand', icon: 'checkmark-circle' },
+  mismatch: { fill: 'warning', content: 'onWarning', icon: 'warning' },
 } as const;
 
 /** Says whether the ISBN is on the book lists of the listing's courses, in at most two labels. */
@@ -47,8 +44,7 @@ interface StatusLabelProps {
 
 function StatusLabel({ tone, title, message }: StatusLabelProps) {
   const { colors } = useTheme();
-  const { fill, content, icon, iconColor } = TONE_STYLES[tone];
-  const textProps = { color: content, maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
+  const { fill, content, icon } = TONE_STYLES[tone];
 
   return (
     <Animated.View
@@ -56,13 +52,13 @@ function StatusLabel({ tone, title, message }: StatusLabelProps) {
       entering={FadeIn.duration(durations.normal)}
       style={[styles.label, { backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon} size={18} color={iconColor} />
+      <Icon name={icon} size={18} color={content} />
       <View style={styles.texts}>
-        <Text {...textProps} variant="label" weight="bold">
+        <Text color={content} variant="label" weight="bold">
           {title}
         </Text>
         {message !== undefined && (
-          <Text {...textProps} variant="caption">
+          <Text color={content} variant="caption">
             {message}
           </Text>
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactText } from '@/components/ui/CompactText';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -37,9 +38,11 @@ export function ListingHeader({ title, isOpaque, onShare, onOpenMenu }: ListingH
       <IconButton variant={variant} icon="chevron-back" label="Back" onPress={navigation.goBack} />
       <View aria-hidden style={styles.title}>
         {isOpaque && (
-          <Text variant="subheading" numberOfLines={1}>
-            {title}
-          </Text>
+          <CompactText>
+            <Text variant="subheading" numberOfLines={1}>
+              {title}
+            </Text>
+          </CompactText>
         )}
       </View>
       {onShare && (

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Listing } from '@/lib/api/types';
 import { formatPrice } from '@/lib/listingFormat';
 
@@ -19,6 +20,7 @@ interface ListingRowProps {
 
 export function ListingRow({ listing, subtitle, onOpenMenu }: ListingRowProps) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card style={styles.card}>
@@ -29,7 +31,7 @@ export function ListingRow({ listing, subtitle, onOpenMenu }: ListingRowProps) {
       >
         <ListingPhoto photoKey={listing.photoKeys[0]} style={styles.photo} />
         <View style={styles.texts}>
-          <Text weight="bold" numberOfLines={1}>
+          <Text weight="bold" numberOfLines={isTextLarge ? 3 : 1}>
             {listing.title}
           </Text>
           <Text variant="footnote" color="textMuted" numberOfLines={2}>

@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -15,12 +16,20 @@ import { useMyListings } from '@/hooks/useMyListings';
 
 export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
   const query = useMyListings();
+  const hasListings = Boolean(query.data?.listings.length);
+  const openSellTab = () => navigation.popTo('Tabs', { screen: 'Sell' });
 
   return (
     <Screen edges={['top']}>
-      <ScreenHeader title="My listings" onBack={navigation.goBack} />
+      <ScreenHeader
+        title="My listings"
+        onBack={navigation.goBack}
+        trailing={
+          hasListings && <IconButton icon="add" label="Sell a book" onPress={openSellTab} />
+        }
+      />
       {query.data && <OfflineBanner />}
-      {query.data?.listings.length ? (
+      {hasListings ? (
         <MyListingList query={query} />
       ) : (
         <FullHeightScrollView>
@@ -29,11 +38,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
               icon="albums-outline"
               title="Nothing listed yet"
               message="Done with a textbook? Listing it takes under a minute."
-              action={{
-                label: 'Sell a book',
-                icon: 'add',
-                onPress: () => navigation.popTo('Tabs', { screen: 'Sell' }),
-              }}
+              action={{ label: 'Sell a book', icon: 'add', onPress: openSellTab }}
             />
           ) : (
             <QueryFallback query={query} skeleton={<MyListingsSkeleton />} />

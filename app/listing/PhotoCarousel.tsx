@@ -5,6 +5,7 @@ import { PANEL_OVERLAP, usePhotoSize } from '@/app/listing/photoLayout';
 import { PhotoViewer } from '@/app/listing/PhotoViewer';
 import { ListingPhoto } from '@/components/ListingPhoto';
 import { Badge } from '@/components/ui/Badge';
+import { CompactText } from '@/components/ui/CompactText';
 import { spacing } from '@/constants/theme';
 
 interface PhotoCarouselProps {
@@ -48,12 +49,14 @@ export function PhotoCarousel({ photoKeys, children }: PhotoCarouselProps) {
           </Pressable>
         ))}
       </ScrollView>
-      <View style={styles.overlay}>
-        <View style={styles.labels}>{children}</View>
-        {photoKeys.length > 1 && (
-          <Badge tone="brand" label={`${visibleIndex + 1} / ${photoKeys.length}`} />
-        )}
-      </View>
+      <CompactText>
+        <View style={styles.overlay}>
+          <View style={styles.labels}>{children}</View>
+          {photoKeys.length > 1 && (
+            <Badge tone="brand" label={`${visibleIndex + 1} / ${photoKeys.length}`} />
+          )}
+        </View>
+      </CompactText>
       {zoomedIndex !== null && (
         <PhotoViewer photoKeys={photoKeys} initialIndex={zoomedIndex} onClose={closeViewer} />
       )}

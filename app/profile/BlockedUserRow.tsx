@@ -8,19 +8,23 @@ import { useToast } from '@/components/ui/useToast';
 import { spacing } from '@/constants/theme';
 import { useUnblockUser } from '@/hooks/useBlocks';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Block } from '@/lib/api/types';
 import { formatShortDate } from '@/lib/dateFormat';
 
 export function BlockedUserRow({ block: { user, createdAt } }: { block: Block }) {
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
+  const isTextLarge = useIsTextLarge();
   const { mutateAsync: unblockUser, isPending } = useUnblockUser();
 
   return (
     <Card style={styles.row}>
       <Avatar name={user.displayName} />
       <View style={styles.texts}>
-        <Text weight="bold">{user.displayName}</Text>
+        <Text weight="bold" numberOfLines={2}>
+          {user.displayName}
+        </Text>
         <Text variant="footnote" color="textMuted">
           Blocked {formatShortDate(createdAt)}
         </Text>
@@ -31,6 +35,7 @@ export function BlockedUserRow({ block: { user, createdAt } }: { block: Block })
         label="Unblock"
         aria-label={`Unblock ${user.displayName}`}
         isLoading={isPending}
+        style={isTextLarge && styles.fullWidth}
         onPress={() =>
           unblockUser(user.id).then(
             () => showToast(`Unblocked ${user.displayName}`),
@@ -43,6 +48,13 @@ export function BlockedUserRow({ block: { user, createdAt } }: { block: Block })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.md,
+  },
   texts: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

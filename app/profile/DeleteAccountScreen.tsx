@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
@@ -29,6 +29,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const [confirmation, setConfirmation] = useState('');
   const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
 
+  function submitDeletion() {
+    Keyboard.dismiss();
+    deleteAccount();
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Delete account" onBack={navigation.goBack} />
@@ -36,13 +41,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <FormScrollView
         footer={
           <>
-            {error && <Notice tone="error" message={getErrorMessage(error)} />}
+            {error && <SubmitError message={getErrorMessage(error)} />}
             <Button
               variant="danger"
               label="Delete account"
               isDisabled={confirmation.trim() !== CONFIRMATION_TEXT}
               isLoading={isPending}
-              onPress={deleteAccount}
+              onPress={submitDeletion}
             />
           </>
         }

@@ -20,7 +20,7 @@ export function ProfileHeader({ user }: { user: User }) {
       <View style={styles.identity}>
         <Avatar name={user.displayName} size={AVATAR_SIZE} />
         <View style={styles.names}>
-          <Text role="heading" variant="heading" color="onHeader">
+          <Text role="heading" variant="heading" color="onHeader" numberOfLines={2}>
             {user.displayName}
           </Text>
           <Text

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { TILE_SIZE } from '@/app/sell/PhotoTile';
 import { PermissionSheet } from '@/components/PermissionSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { CompactText } from '@/components/ui/CompactText';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -51,9 +52,11 @@ export function AddPhotoTile({ maxCount, hasError, isDraft, onPick }: AddPhotoTi
         style={[styles.tile, hasError && styles.invalid]}
       >
         <Icon name="camera-outline" size={24} color={color} />
-        <Text variant="caption" weight="semibold" color={color} align="center">
-          Add photo
-        </Text>
+        <CompactText>
+          <Text variant="caption" weight="semibold" color={color} align="center">
+            Add photo
+          </Text>
+        </CompactText>
       </PressableScale>
       <ActionSheet
         isOpen={isChoosingSource}

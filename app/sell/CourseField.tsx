@@ -9,6 +9,7 @@ import { Field } from '@/components/ui/Field';
 import { InputFrame } from '@/components/ui/InputFrame';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
 import { spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { ListingFormValues } from '@/lib/listingForm';
 import { confirmCourseInput, MAX_COURSE_COUNT } from '@/lib/validation/listing';
 
@@ -22,6 +23,7 @@ export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
     useFormikContext<ListingFormValues>();
   const { courseCodes, courseInput } = values;
   const [isFocused, setIsFocused] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const error = useFieldError('courseCodes');
   const freeSlotCount = MAX_COURSE_COUNT - courseCodes.length;
 
@@ -82,7 +84,7 @@ export function CourseField({ inputRef }: { inputRef: TextInputProps['ref'] }) {
             onSubmitEditing={() => confirmText(courseInput)}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
-            style={styles.input}
+            style={isTextLarge ? styles.fullWidthInput : styles.input}
           />
         )}
       </InputFrame>
@@ -102,4 +104,5 @@ const styles = StyleSheet.create({
   frame: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0, columnGap: 6, paddingVertical: 2 },
   frameWithChips: { paddingHorizontal: spacing.sm },
   input: { minWidth: 88 },
+  fullWidthInput: { minWidth: '100%' },
 });

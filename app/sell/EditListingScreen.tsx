@@ -8,6 +8,7 @@ import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useListing } from '@/hooks/useListing';
+import { hasErrorCode } from '@/lib/api/ApiError';
 import { isOpenStatus } from '@/lib/listingFormat';
 
 export function EditListingScreen({ navigation, route }: ScreenProps<'EditListing'>) {
@@ -24,7 +25,7 @@ export function EditListingScreen({ navigation, route }: ScreenProps<'EditListin
         </>
       ) : (
         <FullHeightScrollView>
-          {listing ? (
+          {listing || hasErrorCode(query.error, 'not_found') ? (
             <EmptyState
               icon="lock-closed-outline"
               title="This listing has ended"

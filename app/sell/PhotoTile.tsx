@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListingPhoto } from '@/components/ListingPhoto';
 import { Badge } from '@/components/ui/Badge';
+import { CompactText } from '@/components/ui/CompactText';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { radii, spacing } from '@/constants/theme';
@@ -38,7 +39,9 @@ export function PhotoTile({ photo, index, onSetCover, onRemove }: PhotoTileProps
       {index === 0 ? (
         <View accessible role="img" aria-label="Cover photo" style={styles.photo}>
           {image}
-          <Badge label="Cover" tone="brand" style={styles.badge} />
+          <CompactText>
+            <Badge label="Cover" tone="brand" style={styles.badge} />
+          </CompactText>
         </View>
       ) : (
         <PressableScale

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { BarcodeScannerModal } from '@/components/BarcodeScannerModal';
+import { CompactText } from '@/components/ui/CompactText';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -33,14 +34,16 @@ export function ScanTile({ isFullWidth, onIsbn }: ScanTileProps) {
         style={[styles.tile, isFullWidth && styles.fullWidth]}
       >
         <Icon name="barcode-outline" size={26} color="onTint" />
-        <View style={styles.texts}>
-          <Text variant="label" weight="bold" color="onTint" align={align}>
-            Scan barcode
-          </Text>
-          <Text variant="caption" color="onTint" align={align}>
-            Fills in the details
-          </Text>
-        </View>
+        <CompactText>
+          <View style={styles.texts}>
+            <Text variant="label" weight="bold" color="onTint" align={align}>
+              Scan barcode
+            </Text>
+            <Text variant="caption" color="onTint" align={align}>
+              Fills in the details
+            </Text>
+          </View>
+        </CompactText>
       </PressableScale>
       <BarcodeScannerModal
         isOpen={isScanning}

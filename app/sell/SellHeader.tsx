@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { CompactText } from '@/components/ui/CompactText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -20,9 +21,11 @@ export function SellHeader({ draftStatus }: { draftStatus: DraftStatus }) {
             size={16}
             color={isSaved ? 'primary' : 'danger'}
           />
-          <Text variant="footnote" color={isSaved ? 'textMuted' : 'danger'}>
-            {isSaved ? 'Draft saved' : 'Draft not saved'}
-          </Text>
+          <CompactText>
+            <Text variant="footnote" color={isSaved ? 'textMuted' : 'danger'}>
+              {isSaved ? 'Draft saved' : 'Draft not saved'}
+            </Text>
+          </CompactText>
         </View>
       )}
     </View>

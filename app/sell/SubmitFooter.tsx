@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SubmitError } from '@/components/ui/SubmitError';
 import { useStore } from '@/context/useStore';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/api/errorMessages';
@@ -34,8 +34,7 @@ export function SubmitFooter({
   return (
     <>
       {error !== null && (
-        <Notice
-          tone="error"
+        <SubmitError
           title={errorTitle}
           message={getErrorMessage(error)}
           action={

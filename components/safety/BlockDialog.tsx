@@ -32,7 +32,7 @@ export function BlockDialog({ user, isAfterReport, onClose, onBlocked }: BlockDi
       title={isAfterReport ? 'Report sent' : `Block ${user.displayName}?`}
       message={
         isAfterReport
-          ? `A moderator will review it. Block ${user.displayName} as well? ${BLOCK_EFFECT}`
+          ? `A moderator will review it.\n\nBlock ${user.displayName} as well? ${BLOCK_EFFECT}`
           : BLOCK_EFFECT
       }
       confirmLabel="Block"

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { CompactText } from '@/components/ui/CompactText';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -13,7 +14,11 @@ interface BannerProps {
 /** A full-width warning strip below a header, by default for the offline state. */
 export function Banner({ message, icon = 'cloud-offline-outline' }: BannerProps) {
   useAnnouncement(message);
-  return <Notice tone="warning" icon={icon} message={message} style={styles.banner} />;
+  return (
+    <CompactText>
+      <Notice tone="warning" icon={icon} message={message} style={styles.banner} />
+    </CompactText>
+  );
 }
 
 const styles = StyleSheet.create({

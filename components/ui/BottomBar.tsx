@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
+import { CompactText } from '@/components/ui/CompactText';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { spacing } from '@/constants/theme';
 
@@ -10,7 +11,11 @@ interface BottomBarProps extends ViewProps {
 /** Holds a screen's main actions. The enclosing `Screen` keeps it above the home indicator. */
 export function BottomBar({ hasDivider = true, style, ...viewProps }: BottomBarProps) {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.bar, hasDivider && styles.divider, style]} />;
+  return (
+    <CompactText>
+      <View {...viewProps} style={[styles.bar, hasDivider && styles.divider, style]} />
+    </CompactText>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

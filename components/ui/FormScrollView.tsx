@@ -34,6 +34,8 @@ export function FormScrollView({ footer, contentStyle, children }: FormScrollVie
   const contentRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const bottomInset = use(BottomTabBarHeightContext) ?? insets.bottom;
@@ -58,6 +60,8 @@ export function FormScrollView({ footer, contentStyle, children }: FormScrollVie
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
@@ -66,7 +70,7 @@ export function FormScrollView({ footer, contentStyle, children }: FormScrollVie
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <BottomBar
-            hasDivider={false}
+            hasDivider={contentHeight - viewportHeight > spacing.xl}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

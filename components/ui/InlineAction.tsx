@@ -10,6 +10,8 @@ export interface InlineActionProps {
   onPress(): void;
   icon?: IconName;
   color?: ColorToken;
+  /** For an action that has the colour of the text around it. */
+  isUnderlined?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -20,13 +22,19 @@ export function InlineAction({
   onPress,
   icon,
   color = 'primary',
+  isUnderlined,
   'aria-label': ariaLabel = label,
   style,
 }: InlineActionProps) {
   return (
     <PressableScale aria-label={ariaLabel} onPress={() => onPress()} style={[styles.action, style]}>
       {icon && <Icon name={icon} size={17} color={color} />}
-      <Text variant="label" weight="bold" color={color} style={styles.label}>
+      <Text
+        variant="label"
+        weight="bold"
+        color={color}
+        style={[styles.label, isUnderlined && styles.underlined]}
+      >
         {label}
       </Text>
     </PressableScale>
@@ -43,4 +51,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   label: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });

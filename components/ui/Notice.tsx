@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useTheme } from '@/components/ui/useTheme';
 import { type ColorToken, radii, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 type NoticeTone = 'info' | 'warning' | 'error';
 
@@ -28,6 +29,7 @@ export function Notice({ message, title, tone = 'info', icon, action, style }: N
   const { colors } = useTheme();
   const { fill, content, icon: toneIcon } = TONE_STYLES[tone];
   const isError = tone === 'error';
+  const isActionBelow = useIsTextLarge() || title !== undefined;
   useAnnouncement(isError ? message : undefined);
 
   return (
@@ -46,8 +48,13 @@ export function Notice({ message, title, tone = 'info', icon, action, style }: N
         >
           {message}
         </Text>
+        {action && isActionBelow && (
+          <InlineAction {...action} color={content} isUnderlined style={styles.actionBelow} />
+        )}
       </View>
-      {action && <InlineAction {...action} color={content} style={styles.action} />}
+      {action && !isActionBelow && (
+        <InlineAction {...action} color={content} style={styles.actionBeside} />
+      )}
     </View>
   );
 }
@@ -62,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   texts: { flex: 1 },
-  action: { maxWidth: '40%', marginVertical: -spacing.md },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  actionBeside: { maxWidth: '40%', marginVertical: -spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CompactText } from '@/components/ui/CompactText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
@@ -18,15 +19,17 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps) {
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
       {title ? (
-        <Text
-          role="heading"
-          variant="subheading"
-          align="center"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <CompactText>
+          <Text
+            role="heading"
+            variant="subheading"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </CompactText>
       ) : null}
       <View style={styles.side}>{trailing}</View>
     </View>

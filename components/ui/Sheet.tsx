@@ -135,6 +135,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // In the dark scheme the backdrop alone leaves no visible edge.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   handle: {
     width: 40,

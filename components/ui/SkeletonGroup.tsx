@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const PULSE_OPACITY = 0.5;
+const PULSE_OPACITY = 0.6;
 const PULSE_DURATION_MS = 800;
 
 interface SkeletonGroupProps {

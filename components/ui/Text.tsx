@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/components/ui/CompactText';
 import { useTheme } from '@/components/ui/useTheme';
-import { type ColorToken, fonts, MAX_FONT_SCALE, typography } from '@/constants/theme';
+import { type ColorToken, COMPACT_FONT_SCALE, fonts, typography } from '@/constants/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -20,9 +22,10 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? COMPACT_FONT_SCALE : maxFontScale}
       {...textProps}
       style={[
         typography[variant],
