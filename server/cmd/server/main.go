@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -15,6 +16,11 @@ import (
 	"dogear/server/internal/clock"
 	"dogear/server/internal/config"
 )
+
+// ballastBytes raises the heap size at which garbage is collected. With a live heap of a few
+// megabytes it would be collected every 50 requests, and a higher GOGC would instead multiply the
+// memory of sockets and photos. The pages are never touched, so they are not resident.
+const ballastBytes = 32 << 20
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
@@ -40,6 +46,9 @@ func runCommand(arguments []string) error {
 }
 
 func serve(ctx context.Context) error {
+	ballast := make([]byte, ballastBytes)
+	defer runtime.KeepAlive(ballast)
+
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		return fmt.Errorf("invalid environment:\n%w", err)

@@ -56,7 +56,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 }
 
 func registerOperations(router gin.IRouter, h *handlers) {
-	server := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
+	server := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext, setJSONLength}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeDecodeError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,

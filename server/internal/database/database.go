@@ -43,7 +43,7 @@ func Open(options Options) (*gorm.DB, *sql.DB, error) {
 	}
 	connConfig.Tracer = options.Tracer
 
-	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(scanTimesAsUTC))
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(options.PoolSize)
 	pool.SetMaxIdleConns(options.PoolSize)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -88,7 +88,13 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	return connConfig, nil
 }
 
-func scanTimesAsUTC(_ context.Context, conn *pgx.Conn) error {
+func registerTypes(_ context.Context, conn *pgx.Conn) error {
+	// A uuid.UUID argument arrives as a string, which the binary format accepts only on a slow second attempt.
+	conn.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "uuid",
+		OID:   pgtype.UUIDOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}},
+	})
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
