@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, buildUser, VIEWER } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { readQueryCache } from '@/dev/testing/readQueryCache';
 import { createTestApp, renderApp } from '@/dev/testing/renderApp';
 
@@ -35,7 +35,7 @@ describe('the grid', () => {
     await screen.findByText('Couldn’t load this');
 
     restoreRoute();
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await findCard('Organic Chemistry')).toBeOnTheScreen();
   });
@@ -83,11 +83,11 @@ describe('courses', () => {
 
   it('filters by a course badge, repeatedly, without saving the course', async () => {
     const { data } = await renderApp({ listings: [chemistry(), calculus()] });
-    await pressControl('button', 'Show MAT 265 books');
-    await pressControl('button', 'Remove MAT 265');
+    await pressButton('Show MAT 265 books');
+    await pressButton('Remove MAT 265');
     await findCard('Organic Chemistry');
 
-    await pressControl('button', 'Show MAT 265 books');
+    await pressButton('Show MAT 265 books');
 
     await waitFor(() => expect(getCardTitles()).toEqual(['Calculus']));
     expect(data.me.savedCourses).toEqual([]);
@@ -96,9 +96,9 @@ describe('courses', () => {
   it('saves and selects a suggested course', async () => {
     const { server, data } = await renderApp({ listings: [calculus()] });
     server.setHandler('get', '/courses', () => ({ items: ['MAT 265'], nextCursor: null }));
-    await pressControl('button', 'Add course');
+    await pressButton('Add course');
 
-    await pressControl('button', 'Add MAT 265');
+    await pressButton('Add MAT 265');
 
     expect(await screen.findByText('MAT 265 saved')).toBeOnTheScreen();
     expect(data.me.savedCourses).toEqual(['MAT 265']);
@@ -106,21 +106,21 @@ describe('courses', () => {
 
   it('keeps a course saved on another device when it adds one', async () => {
     const { data } = await renderApp({ listings: [calculus()] });
-    await pressControl('button', 'Add course');
+    await pressButton('Add course');
     data.me.savedCourses = ['BIO 181'];
 
     fireEvent.changeText(await screen.findByLabelText('Course code'), 'chm113');
-    await pressControl('button', 'Save course');
+    await pressButton('Save course');
 
     await waitFor(() => expect(data.me.savedCourses).toEqual(['BIO 181', 'CHM 113']));
   });
 
   it('saves several courses that are separated by commas', async () => {
     const { data } = await renderApp({ me: buildUser({ savedCourses: ['BIO 181'] }) });
-    await pressControl('button', 'Add course');
+    await pressButton('Add course');
 
     fireEvent.changeText(await screen.findByLabelText('Course code'), 'chm113, bio 181,MAT 265,');
-    await pressControl('button', 'Save course');
+    await pressButton('Save course');
 
     expect(await screen.findByText('CHM 113, MAT 265 saved')).toBeOnTheScreen();
     expect(data.me.savedCourses).toEqual(['BIO 181', 'CHM 113', 'MAT 265']);
@@ -129,20 +129,20 @@ describe('courses', () => {
   it('refuses a list of courses that would exceed the limit', async () => {
     const savedCourses = Array.from({ length: 9 }, (_, index) => `CHM 10${index}`);
     await renderApp({ me: buildUser({ savedCourses }) });
-    await pressControl('button', 'Add course');
+    await pressButton('Add course');
 
     fireEvent.changeText(await screen.findByLabelText('Course code'), 'BIO 181, MAT 265');
-    await pressControl('button', 'Save course');
+    await pressButton('Save course');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/up to 10 courses/);
   });
 
   it.each(['CHM 1130', 'MAT 265, C 113', ','])('refuses %j with an example', async (text) => {
     await renderApp();
-    await pressControl('button', 'Add course');
+    await pressButton('Add course');
 
     fireEvent.changeText(await screen.findByLabelText('Course code'), text);
-    await pressControl('button', 'Save course');
+    await pressButton('Save course');
 
     expect(await screen.findByText('Use a course code like CHM 113')).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('courses', () => {
     const savedCourses = Array.from({ length: 10 }, (_, index) => `CHM 10${index}`);
     await renderApp({ me: buildUser({ savedCourses }) });
 
-    await pressControl('button', 'Add course');
+    await pressButton('Add course');
 
     expect(await screen.findByText(/You can save up to 10 courses/)).toBeOnTheScreen();
   });
@@ -159,10 +159,10 @@ describe('courses', () => {
   it('sets an alert from an empty course', async () => {
     const { data } = await renderApp();
     fireEvent.changeText(await screen.findByLabelText('Search books'), 'phy121');
-    await pressControl('button', 'Filter by PHY 121');
+    await pressButton('Filter by PHY 121');
     await screen.findByText('No books for this course yet');
 
-    await pressControl('button', 'Save course and alert me');
+    await pressButton('Save course and alert me');
 
     expect(
       await screen.findByText(/Your alert is on/, { includeHiddenElements: true }),
@@ -176,7 +176,7 @@ describe('courses', () => {
     });
     await pressControl('radio', 'PHY 121');
 
-    await pressControl('button', 'Turn on course alerts');
+    await pressButton('Turn on course alerts');
 
     await screen.findByText('Course alerts are on');
     expect(data.me.notifyCourseAlerts).toBe(true);
@@ -211,7 +211,7 @@ describe('the book list', () => {
   it('returns to the course when the book’s chip is removed', async () => {
     await selectListedBook();
 
-    await pressControl('button', 'Remove Organic Chemistry');
+    await pressButton('Remove Organic Chemistry');
 
     await waitFor(() =>
       expect(getCardTitles().sort()).toEqual(['Lab Manual', 'Organic Chemistry']),

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, VIEWER } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 
 const ROUTE = '/me/saved-listings/{id}';
@@ -14,7 +14,7 @@ describe('the heart', () => {
     let sendReply;
     server.setHandler('put', ROUTE, () => new Promise((resolve) => (sendReply = resolve)));
 
-    await pressControl('button', 'Save Organic Chemistry');
+    await pressButton('Save Organic Chemistry');
 
     expect(await findButton('Unsave Organic Chemistry')).toBeOnTheScreen();
     await act(async () => sendReply());
@@ -63,7 +63,7 @@ describe('Saved books', () => {
       ],
     });
 
-    await pressControl('button', 'Saved books');
+    await pressButton('Saved books');
 
     expect(await findCard('Calculus')).toHaveAccessibleName(/Sold/);
     expect(getCardTitles()).toEqual(['Calculus']);
@@ -71,11 +71,11 @@ describe('Saved books', () => {
 
   it('restores an unsaved book with Undo', async () => {
     const { data } = await renderApp({ listings: [buildListing({ isSaved: true })] });
-    await pressControl('button', 'Saved books');
-    await pressControl('button', 'Unsave Organic Chemistry');
+    await pressButton('Saved books');
+    await pressButton('Unsave Organic Chemistry');
     await screen.findByText('No saved books yet');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await findCard('Organic Chemistry')).toBeOnTheScreen();
     await waitFor(() => expect(data.listings[0].isSaved).toBe(true));

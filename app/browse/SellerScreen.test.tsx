@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 
 function renderListings() {
@@ -17,7 +17,7 @@ function renderListings() {
 
 async function openSellerPage() {
   fireEvent.press(await findCard('Calculus'));
-  await pressControl('button', /Maya O\./);
+  await pressButton(/Maya O\./);
 }
 
 it('shows the join date, the sold count and the seller’s listings', async () => {
@@ -51,7 +51,7 @@ it('reloads the seller and the books with one Retry', async () => {
   restoreSellerRoute();
   restoreListingsRoute();
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   await waitFor(() => expect(getCardTitles()).toEqual(['Organic Chemistry', 'Calculus']));
 });
@@ -61,9 +61,9 @@ it('returns to Browse without the seller’s books after a block', async () => {
   await openSellerPage();
   await screen.findByText('No books sold yet');
 
-  await pressControl('button', 'Report or block');
-  await pressControl('button', 'Block Maya O.');
-  await pressControl('button', 'Block');
+  await pressButton('Report or block');
+  await pressButton('Block Maya O.');
+  await pressButton('Block');
 
   await waitFor(() => expect(getCardTitles()).toEqual(['Biology']));
 });

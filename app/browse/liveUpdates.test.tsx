@@ -8,7 +8,7 @@ import {
   pullToRefresh,
   scrollGrid,
 } from '@/dev/testing/listingGrid';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 import { getPage } from '@/dev/testing/server/testData';
 import { ApiError } from '@/lib/api/ApiError';
@@ -99,7 +99,7 @@ describe('paging', () => {
     await pressControl('radio', 'CHM 113');
     await screen.findByText('Couldn’t load more books.');
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await findCard('Last')).toBeOnTheScreen();
   });

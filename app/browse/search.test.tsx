@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { buildListing } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { renderApp } from '@/dev/testing/renderApp';
 import * as dateFormat from '@/lib/dateFormat';
 
@@ -121,7 +121,7 @@ describe('search', () => {
 
   it('searches for a scanned ISBN', async () => {
     const { server, device } = await renderBrowse();
-    await pressControl('button', 'Scan a barcode');
+    await pressButton('Scan a barcode');
     await screen.findByLabelText('Barcode camera');
 
     await act(async () => device.scanBarcode('9780134042282'));
@@ -138,7 +138,7 @@ describe('recent searches', () => {
     await app.restart();
 
     fireEvent(await screen.findByLabelText('Search books'), 'focus');
-    await pressControl('button', 'organic');
+    await pressButton('organic');
 
     await waitFor(() => expect(getCardTitles()).toEqual(['Organic Chemistry']));
   });
@@ -146,10 +146,10 @@ describe('recent searches', () => {
   it('clears the history', async () => {
     await renderBrowse();
     await submitSearch('organic');
-    await pressControl('button', 'Clear search');
+    await pressButton('Clear search');
     fireEvent(getSearchField(), 'focus');
 
-    await pressControl('button', 'Clear recent searches');
+    await pressButton('Clear recent searches');
 
     expect(screen.queryByText('Recent searches')).toBeNull();
     expect(await findCard('Calculus')).toBeOnTheScreen();
@@ -159,12 +159,12 @@ describe('recent searches', () => {
 describe('the filter sheet', () => {
   async function applyMaxPrice(text) {
     fireEvent.changeText(await screen.findByLabelText('Maximum price'), text);
-    await pressControl('button', 'Show books');
+    await pressButton('Show books');
   }
 
   it('requests the chosen sort, conditions and maximum price', async () => {
     const { server } = await renderBrowse();
-    await pressControl('button', 'Sort and filter: Newest');
+    await pressButton('Sort and filter: Newest');
     await pressControl('radio', 'Lowest price');
     await pressControl('checkbox', 'Good');
     await pressControl('checkbox', 'New');
@@ -183,7 +183,7 @@ describe('the filter sheet', () => {
 
   it('refuses a maximum price with cents', async () => {
     await renderBrowse();
-    await pressControl('button', /^Sort and filter/);
+    await pressButton(/^Sort and filter/);
 
     await applyMaxPrice('39.99');
 
@@ -192,11 +192,11 @@ describe('the filter sheet', () => {
 
   it('offers to clear filters that match nothing', async () => {
     const { data } = await renderBrowse();
-    await pressControl('button', /^Sort and filter/);
+    await pressButton(/^Sort and filter/);
     data.listings = [];
     await applyMaxPrice('5');
 
-    await pressControl('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     expect(await findCard('Calculus')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { startOfToday } from 'date-fns/startOfToday';
 
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { openConversation, renderConversation } from '@/dev/testing/renderConversation';
 
 const getDayAt = (dayOffset: number, hours: number) =>
@@ -19,13 +19,13 @@ const PROPOSAL = {
 describe('suggesting', () => {
   it('sends the chosen spot, day and time', async () => {
     const { data, device } = await renderConversation();
-    await pressControl('button', 'Suggest meetup');
+    await pressButton('Suggest meetup');
 
     await pressControl('radio', 'Student Union');
     await pressControl('radio', 'Tomorrow');
-    await pressControl('button', /^Time, /);
+    await pressButton(/^Time, /);
     await act(async () => device.pickDate(getDayAt(0, 14)));
-    await pressControl('button', 'Send suggestion');
+    await pressButton('Send suggestion');
 
     expect(await screen.findByText('Waiting for Maya O. to answer')).toBeOnTheScreen();
     expect(data.messages).toMatchObject([PROPOSAL]);
@@ -34,13 +34,13 @@ describe('suggesting', () => {
   it('queues a typed spot and a picked date while offline', async () => {
     const app = await renderConversation();
     await app.setOnline(false);
-    await pressControl('button', 'Suggest meetup');
+    await pressButton('Suggest meetup');
 
     const spotInput = await screen.findByLabelText('Another spot');
     await act(async () => fireEvent.changeText(spotInput, ' North  Quad '));
     await pressControl('radio', 'Other');
     await act(async () => app.device.pickDate(getDayAt(10, 0)));
-    await pressControl('button', 'Send suggestion');
+    await pressButton('Send suggestion');
     await screen.findByText('Pending');
     await app.setOnline(true);
 
@@ -52,12 +52,12 @@ describe('suggesting', () => {
 
   it('refuses a time that has passed', async () => {
     const { data, device } = await renderConversation();
-    await pressControl('button', 'Suggest meetup');
+    await pressButton('Suggest meetup');
 
     await pressControl('radio', 'Today');
-    await pressControl('button', /^Time, /);
+    await pressButton(/^Time, /);
     await act(async () => device.pickDate(startOfToday()));
-    await pressControl('button', 'Send suggestion');
+    await pressButton('Send suggestion');
 
     expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
     expect(data.messages).toEqual([]);
@@ -68,9 +68,9 @@ describe('answering', () => {
   it('pins an accepted meetup on Messages', async () => {
     await renderConversation([PROPOSAL]);
 
-    await pressControl('button', 'Accept');
+    await pressButton('Accept');
     await screen.findByText('Meetup accepted');
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Tomorrow, 2:30 PM · Student Union')).toBeOnTheScreen();
     expect(screen.getByText('Meet Maya O. · bring $40')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('answering', () => {
   it('shows a declined meetup', async () => {
     await renderConversation([PROPOSAL]);
 
-    await pressControl('button', 'Decline');
+    await pressButton('Decline');
 
     expect(await screen.findByText('Meetup declined')).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('closing the sale', () => {
   it('reserves the book for this buyer with one tap', async () => {
     const { getPatches } = await renderAsSeller();
 
-    await pressControl('button', 'Reserve for Maya O.');
+    await pressButton('Reserve for Maya O.');
 
     expect(await screen.findByText('$40 · Reserved for Maya O.')).toBeOnTheScreen();
     expect(getPatches()).toEqual([{ status: 'reserved', reservedForId: SELLER.id }]);
@@ -121,8 +121,8 @@ describe('closing the sale', () => {
   it('asks the seller after the meetup whether the book sold', async () => {
     const { getPatches } = await renderAsSeller(pastMeetup);
 
-    await pressControl('button', 'Mark sold');
-    await pressControl('button', 'Yes, it sold');
+    await pressButton('Mark sold');
+    await pressButton('Yes, it sold');
 
     await screen.findByRole('button', { name: /^View listing.*Sold$/ });
     expect(screen.queryByText('Did the book sell?')).not.toBeOnTheScreen();
@@ -131,8 +131,8 @@ describe('closing the sale', () => {
 
   it('does not ask again after "Not yet"', async () => {
     await renderAsSeller(pastMeetup);
-    await pressControl('button', 'Not yet');
-    await pressControl('button', 'Back');
+    await pressButton('Not yet');
+    await pressButton('Back');
 
     await openConversation();
 
@@ -142,7 +142,7 @@ describe('closing the sale', () => {
 
   it('asks again after a later meetup', async () => {
     const app = await renderAsSeller(pastMeetup);
-    await pressControl('button', 'Not yet');
+    await pressButton('Not yet');
     app.conversation.acceptedMeetup = { ...pastMeetup, messageId: 'later-id' };
 
     act(() =>

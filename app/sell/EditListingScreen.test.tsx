@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, VIEWER } from '@/dev/testing/builders';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 import { addLibraryPhotos, enterText, getInput, OPTIONAL_SECTION } from '@/dev/testing/sellActions';
 import { recordEditPhotos } from '@/services/editPhotoStore';
@@ -25,8 +25,8 @@ async function renderEditScreen() {
     courseCodes: [],
   }));
   await app.launch();
-  await pressControl('button', /Organic Chemistry/);
-  await pressControl('button', 'Edit');
+  await pressButton(/Organic Chemistry/);
+  await pressButton('Edit');
   await screen.findByRole('button', { name: 'Save changes' });
   return { ...app, listing };
 }
@@ -35,7 +35,7 @@ const waitForExit = () =>
   waitFor(() => expect(screen.queryByRole('heading', { name: 'Edit listing' })).toBeNull());
 
 async function saveChanges({ server }) {
-  await pressControl('button', 'Save changes');
+  await pressButton('Save changes');
   await waitForExit();
   return server.getRequests('patch', '/listings/{id}').map(({ body }) => body);
 }
@@ -50,7 +50,7 @@ test('sends only the changed price, also when it is 0', async () => {
 
 test('clears optional fields', async () => {
   const app = await renderEditScreen();
-  await pressControl('button', OPTIONAL_SECTION);
+  await pressButton(OPTIONAL_SECTION);
 
   await enterText('Edition', '');
   await pressControl('radio', 'Not sure');
@@ -66,7 +66,7 @@ test('uploads an added photo and deletes its file', async () => {
   const app = await renderEditScreen();
 
   await addLibraryPhotos();
-  await pressControl('button', 'Make photo 2 the cover');
+  await pressButton('Make photo 2 the cover');
 
   expect(await saveChanges(app)).toEqual([{ photoKeys: [expect.any(String), 'first-key'] }]);
   await waitFor(() => expect(app.device.photos.size).toBe(0));
@@ -77,7 +77,7 @@ test('keeps the changes after a failed save', async () => {
   server.setError('patch', '/listings/{id}', 'internal');
   await enterText('Price', '35');
 
-  await pressControl('button', 'Save changes');
+  await pressButton('Save changes');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(getInput('Price')).toHaveDisplayValue('35');
@@ -98,7 +98,7 @@ describe('leaving', () => {
   test('needs no confirmation without changes', async () => {
     await renderEditScreen();
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
@@ -107,8 +107,8 @@ describe('leaving', () => {
     await renderEditScreen();
     await enterText('Price', '35');
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(getInput('Price')).toHaveDisplayValue('35');
   });
@@ -118,8 +118,8 @@ describe('leaving', () => {
     await addLibraryPhotos();
     await screen.findByRole('button', { name: 'Remove photo 2' });
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Discard');
+    await pressButton('Back');
+    await pressButton('Discard');
     await waitForExit();
 
     await waitFor(() => expect(device.photos.size).toBe(0));

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 import {
   addLibraryPhotos,
@@ -18,7 +18,7 @@ describe('validation', () => {
   test('names every missing field and sends nothing', async () => {
     const { server } = await renderSellScreen();
 
-    await pressControl('button', 'Publish');
+    await pressButton('Publish');
 
     expect(await screen.findByText('Add a photo of the book')).toBeOnTheScreen();
     expect(screen.getAllByRole('alert')).toHaveLength(5);
@@ -44,11 +44,11 @@ describe('validation', () => {
 
   test('opens the collapsed section when one of its fields is invalid', async () => {
     await renderSellScreen();
-    await pressControl('button', OPTIONAL_SECTION);
+    await pressButton(OPTIONAL_SECTION);
     await enterText('ISBN', '9780134042283');
-    await pressControl('button', OPTIONAL_SECTION);
+    await pressButton(OPTIONAL_SECTION);
 
-    await pressControl('button', 'Publish');
+    await pressButton('Publish');
 
     expect(await screen.findByText(/isn’t a valid ISBN/)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('courses', () => {
     server.setHandler('get', '/courses', () => ({ items: ['CHM 116'], nextCursor: null }));
 
     await enterText('Courses', 'ch');
-    await pressControl('button', 'Add CHM 116');
+    await pressButton('Add CHM 116');
 
     expect(await screen.findByRole('button', { name: 'Remove CHM 116' })).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('photos', () => {
     await restart();
     await openSellTab();
 
-    await pressControl('button', 'Remove photo 1');
+    await pressButton('Remove photo 1');
 
     expect(screen.queryByLabelText('Cover photo')).toBeNull();
     expect(device.photos.size).toBe(0);
@@ -115,10 +115,10 @@ describe('photos', () => {
     device.permissions[source] = 'denied';
     await enterText('Title', 'Organic Chemistry');
 
-    await pressControl('button', 'Add photo');
-    await pressControl('button', action);
+    await pressButton('Add photo');
+    await pressButton(action);
     await screen.findByRole('heading', { name: title });
-    await pressControl('button', 'Open Settings');
+    await pressButton('Open Settings');
 
     expect(device.openSettingsCount).toBe(1);
     expect(getInput('Title')).toHaveDisplayValue('Organic Chemistry');
@@ -154,8 +154,8 @@ describe('the draft', () => {
     const { device } = await renderSellScreen();
     await fillRequiredFields();
 
-    await pressControl('button', 'Discard draft');
-    await pressControl('button', 'Discard');
+    await pressButton('Discard draft');
+    await pressButton('Discard');
 
     await waitFor(() => expect(getInput('Title')).toHaveDisplayValue(''));
     expect(screen.queryByText('Draft saved')).toBeNull();

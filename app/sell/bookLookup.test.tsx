@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '@/dev/testing/builders';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 import {
   enterText,
@@ -49,7 +49,7 @@ test('a scan fills the details and shows the price guide', async () => {
 test('a typed ISBN fills only what the seller left empty', async () => {
   await renderWithBooks();
   await enterText('Title', 'Orgo');
-  await pressControl('button', OPTIONAL_SECTION);
+  await pressButton(OPTIONAL_SECTION);
 
   await enterText('ISBN', '978-0-13-404228-2');
 
@@ -72,7 +72,7 @@ test('a second scan replaces what the first one filled, also after a restart', a
 
 test('a scan clears the errors of the fields that it fills', async () => {
   const app = await renderWithBooks();
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
   await screen.findByText('Enter the book’s title');
 
   await scanBarcode(app, CHEMISTRY.isbn);
@@ -114,7 +114,7 @@ describe('the scanner', () => {
 
   test('closes on Android Back', async () => {
     await renderWithBooks();
-    await pressControl('button', 'Scan barcode');
+    await pressButton('Scan barcode');
 
     fireEvent(await screen.findByLabelText('Barcode camera'), 'requestClose');
 
@@ -125,8 +125,8 @@ describe('the scanner', () => {
     const { device } = await renderWithBooks();
     device.permissions.camera = 'denied';
 
-    await pressControl('button', 'Scan barcode');
-    await pressControl('button', 'Open Settings');
+    await pressButton('Scan barcode');
+    await pressButton('Open Settings');
 
     expect(device.openSettingsCount).toBe(1);
   });
@@ -135,7 +135,7 @@ describe('the scanner', () => {
 test('a saved course is added with one tap', async () => {
   await renderSellScreen(createTestApp({ me: buildUser({ savedCourses: ['MAT 265'] }) }));
 
-  await pressControl('button', 'Add MAT 265');
+  await pressButton('Add MAT 265');
 
   expect(screen.getByRole('button', { name: 'Remove MAT 265' })).toBeOnTheScreen();
 });

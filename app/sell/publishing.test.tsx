@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildListing, VIEWER } from '@/dev/testing/builders';
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton } from '@/dev/testing/pressControl';
 import {
   enterText,
   fillRequiredFields,
@@ -35,7 +35,7 @@ test('publishes normalized values, including a course that was never confirmed',
   const { server } = await renderFilledForm();
   await enterText('Courses', 'bio181');
 
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
   await findListingScreen();
 
   expect(server.getRequests('post', '/listings').map(({ body }) => body)).toEqual([
@@ -54,7 +54,7 @@ test('publishes normalized values, including a course that was never confirmed',
 test('clears the draft and its files after publishing', async () => {
   const { device, restart } = await renderFilledForm();
 
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
   await findListingScreen();
   await restart();
   await openSellTab();
@@ -80,7 +80,7 @@ test('shows which photo is uploading', async () => {
   const { server } = await renderFilledForm(['file:///a.jpg', 'file:///b.jpg']);
   server.setHandler('post', '/media', () => new Promise(() => undefined));
 
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
 
   expect(await screen.findByRole('button', { name: 'Uploading photo 1 of 2' })).toBeDisabled();
   expect(screen.getByRole('progressbar', { name: 'Uploading photos' })).toBeOnTheScreen();
@@ -89,13 +89,13 @@ test('shows which photo is uploading', async () => {
 test('Retry reuses the uploaded keys, with the chosen cover first', async () => {
   const { server, data } = await renderFilledForm(['file:///a.jpg', 'file:///b.jpg']);
   const restoreRoute = server.setError('post', '/listings', 'unavailable');
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
   await screen.findByText('Not published, draft saved');
   const [firstKey, secondKey] = server.getRequests('post', '/listings')[0].body.photoKeys;
   restoreRoute();
 
-  await pressControl('button', 'Make photo 2 the cover');
-  await pressControl('button', 'Retry');
+  await pressButton('Make photo 2 the cover');
+  await pressButton('Retry');
   await findListingScreen();
 
   expect(data.listings[0].photoKeys).toEqual([secondKey, firstKey]);
@@ -105,13 +105,13 @@ describe('after a lost reply', () => {
   test('a restart and an edit still make one listing, with the edit', async () => {
     const app = await renderFilledForm();
     loseFirstReply(app);
-    await pressControl('button', 'Publish');
+    await pressButton('Publish');
     await screen.findByRole('button', { name: 'Retry' });
     await app.restart();
     await openSellTab();
 
     await enterText('Price', '35');
-    await pressControl('button', 'Publish');
+    await pressButton('Publish');
     await findListingScreen();
 
     expect(app.data.listings).toEqual([expect.objectContaining({ priceDollars: 35 })]);
@@ -120,11 +120,11 @@ describe('after a lost reply', () => {
   test('publishes again when the first listing has since been deleted', async () => {
     const app = await renderFilledForm();
     loseFirstReply(app);
-    await pressControl('button', 'Publish');
+    await pressButton('Publish');
     await screen.findByRole('button', { name: 'Retry' });
     app.data.listings[0].status = 'removed';
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
     await findListingScreen();
 
     expect(app.data.listings.map(({ status }) => status)).toEqual(['active', 'removed']);
@@ -137,7 +137,7 @@ test('shows a server error beside its field, in the collapsed section too', asyn
     fields: { notes: 'Remove the invisible characters' },
   });
 
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
 
   expect(await screen.findByText('Remove the invisible characters')).toBeOnTheScreen();
   expect(getInput('Notes')).toHaveProp('accessibilityHint', 'Remove the invisible characters');
@@ -147,11 +147,11 @@ test('keeps the draft while offline, and publishes on Retry when back online', a
   const { data, setOnline } = await renderFilledForm();
   await setOnline(false);
 
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
   await screen.findByText('Not published, draft saved');
   expect(screen.getByText(/your book waits as a draft/)).toBeOnTheScreen();
   await setOnline(true);
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   await waitFor(() => expect(data.listings).toHaveLength(1));
   expect(await findListingScreen()).toBeOnTheScreen();
@@ -161,8 +161,8 @@ test('leads to My listings at the listing limit', async () => {
   const { server } = await renderFilledForm();
   server.setError('post', '/listings', 'listing_limit');
 
-  await pressControl('button', 'Publish');
-  await pressControl('button', 'My listings');
+  await pressButton('Publish');
+  await pressButton('My listings');
 
   expect(await screen.findByRole('heading', { name: 'My listings' })).toBeOnTheScreen();
 });
@@ -171,7 +171,7 @@ test('signs out when an upload finds that the session has ended', async () => {
   const { server, device } = await renderFilledForm();
   server.setError('post', '/media', 'unauthorized');
 
-  await pressControl('button', 'Publish');
+  await pressButton('Publish');
 
   await waitFor(() => expect(device.tokens.size).toBe(0));
   expect(device.photos.size).toBe(1);

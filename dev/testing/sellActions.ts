@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/dev/testing/pressControl';
+import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
 
 export const OPTIONAL_SECTION = 'ISBN, authors, edition and notes';
@@ -32,8 +32,8 @@ export async function renderSellScreen(app: TestApp = createTestApp()) {
 }
 
 export async function addLibraryPhotos() {
-  await pressControl('button', 'Add photo');
-  await pressControl('button', 'Choose from library');
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
 }
 
 export async function fillRequiredFields() {
@@ -46,7 +46,7 @@ export async function fillRequiredFields() {
 }
 
 export async function scanBarcode({ device }: TestApp, barcode: string) {
-  await pressControl('button', 'Scan barcode');
+  await pressButton('Scan barcode');
   await screen.findByLabelText('Barcode camera');
   await act(async () => device.scanBarcode(barcode));
 }
