@@ -82,6 +82,20 @@ test('a forgotten password is replaced through the e-mailed link', async ({ open
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
 });
 
+test('a password reset of the signed-in account is confirmed on Sign in', async ({ openApp }) => {
+  const student = await createStudent('Maya O.');
+  const password = 'paperback99';
+  const page = await openApp({ student });
+  await student.api.POST('/auth/reset', { body: { email: student.email } });
+
+  await openMailLink(page, student.email);
+  await fillFields(page, { 'New password': password, 'Confirm password': password });
+  await getButton(page, 'Save password').click();
+
+  await expect(page.getByText('Password changed', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('University e-mail')).toHaveValue(student.email);
+});
+
 test('the next account on a phone sees nothing of the previous one', async ({ openApp }) => {
   const [first, second, buyer] = await Promise.all([
     createStudent('First Owner'),
