@@ -17,8 +17,7 @@ export function ConversationHeader({ conversation }: { conversation?: Conversati
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // A block evicts the conversation before the menu reports it, so the menu keeps its own copy.
   const [menuConversation, setMenuConversation] = useState<Conversation>();
-  const name = conversation?.otherUser.displayName;
-  const hasMenu = conversation !== undefined && conversation.sendRestriction !== 'user_deleted';
+  const hasAccount = conversation !== undefined && conversation.sendRestriction !== 'user_deleted';
 
   function openMenu() {
     setMenuConversation(conversation);
@@ -35,7 +34,7 @@ export function ConversationHeader({ conversation }: { conversation?: Conversati
           label="Back"
           onPress={navigation.goBack}
         />
-        {name !== undefined && <Avatar name={name} size={38} />}
+        {hasAccount && <Avatar name={conversation.otherUser.displayName} size={38} />}
         <Text
           role="heading"
           variant="subheading"
@@ -43,9 +42,9 @@ export function ConversationHeader({ conversation }: { conversation?: Conversati
           numberOfLines={1}
           style={styles.name}
         >
-          {name ?? 'Conversation'}
+          {conversation?.otherUser.displayName ?? 'Conversation'}
         </Text>
-        {hasMenu && (
+        {hasAccount && (
           <IconButton
             variant="plain"
             color="onHeader"

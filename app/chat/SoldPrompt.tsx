@@ -13,6 +13,7 @@ import { useToast } from '@/components/ui/useToast';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { useHasPassed } from '@/hooks/useHasPassed';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import type { Conversation } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
@@ -36,6 +37,7 @@ interface SoldQuestionProps {
 
 function SoldQuestion({ conversation, meetupMessageId }: SoldQuestionProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { showToast } = useToast();
   const { updateStatus, isPending } = useConversationListingUpdate(conversation);
   const { isDismissed, dismissPrompt } = useSoldPromptDismissal(meetupMessageId);
@@ -59,7 +61,12 @@ function SoldQuestion({ conversation, meetupMessageId }: SoldQuestionProps) {
 
   return (
     <View style={styles.prompt}>
-      <Text variant="bodySmall" weight="bold" color="onTint" style={styles.question}>
+      <Text
+        variant="bodySmall"
+        weight="bold"
+        color="onTint"
+        style={isTextLarge ? styles.fullWidthQuestion : styles.question}
+      >
         Did the book sell?
       </Text>
       <InlineAction label="Not yet" color="onTint" onPress={dismissPrompt} />
@@ -83,10 +90,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.tint,
   },
+  fullWidthQuestion: { width: '100%' },
   question: { flexGrow: 1, flexBasis: 100 },
 }));
