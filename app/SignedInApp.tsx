@@ -33,7 +33,11 @@ export function SignedInApp({ account }: { account: Account }) {
               <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
               <RootStack.Screen name="SavedBooks" component={SavedBooksScreen} />
               <RootStack.Screen name="Seller" component={SellerScreen} />
-              <RootStack.Screen name="Conversation" component={ConversationScreen} />
+              <RootStack.Screen
+                name="Conversation"
+                component={ConversationScreen}
+                getId={({ params }) => params.conversationId}
+              />
             </NavigationRoot>
           </NotificationProvider>
         </ChatProvider>

@@ -56,7 +56,9 @@ export function useOpenConversation() {
 
   return useMutation({
     mutationFn: loadConversation,
-    onSuccess: ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
+    // `pop` returns to the conversation when the listing was opened from it.
+    onSuccess: ({ id }) =>
+      navigation.navigate('Conversation', { conversationId: id }, { pop: true }),
     onError: useErrorToast(),
   });
 }

@@ -193,6 +193,17 @@ describe('cache', () => {
     expect(await screen.findByText('Offline – showing saved results')).toBeVisible();
   });
 
+  it('returns to the conversation that it was opened from on Message seller', async () => {
+    await openListing();
+    await pressButton('Message seller');
+    await pressButton(/^View listing/);
+
+    await pressButton('Message seller');
+
+    await screen.findByLabelText('Message');
+    expect(screen.getAllByLabelText('Message', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   it('reopens a cached conversation with Message seller while offline', async () => {
     const listing = buildListing();
     const conversations = [buildConversation({ listingId: listing.id })];
