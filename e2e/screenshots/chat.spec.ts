@@ -91,6 +91,19 @@ test('a conversation from empty through pending and failed', async ({ openApp })
   await captureScreen(page, 'chat-messages-undeliverable');
 });
 
+test('a failed message that can be retried', async ({ openApp }) => {
+  const { buyer, conversationId } = await createChat({ courseCodes: ['CHM 233'] });
+  await sendMessage(buyer, conversationId, 'Hi! Could I pick this up this week?');
+  const content = { kind: 'text', body: 'Could we do 3 instead?' };
+  const createdAt = new Date().toISOString();
+  const failed = { clientId: 'failed', conversationId, content, createdAt, errorCode: 'internal' };
+  const storage = { [`account.${buyer.id}.sendQueue.v1`]: JSON.stringify([failed]) };
+  const page = await openApp({ student: buyer, storage });
+  await openConversation(page, 'Maya O.');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'chat-conversation-failed');
+});
+
 test('a seller after the meetup', async ({ openApp }) => {
   const { buyer, seller, conversationId } = await createChat({ courseCodes: ['CHM 233'] });
   const suggestMeetup = (sender: typeof buyer, meetupSpot: string) =>

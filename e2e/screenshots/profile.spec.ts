@@ -17,6 +17,17 @@ test('Profile', async ({ openApp }) => {
   await captureScreen(page, 'profile-edit-name');
 });
 
+test('Sign out with a draft', async ({ openApp }) => {
+  const page = await openApp({ student: await createStudent('Maya O.') });
+  await openTab(page, 'Sell');
+  await fillFields(page, { Title: 'Organic Chemistry' });
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  await captureScreen(page, 'profile-sign-out');
+});
+
 test('Profile with long content and notifications off', async ({ openApp }) => {
   const student = await createStudent('Maximiliana Featherstonehaugh.');
   const savedCourses = Array.from({ length: 10 }, createCourseCode);
