@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { BrowseResults } from '@/app/browse/BrowseResults';
 import { CourseSuggestions } from '@/app/browse/search/CourseSuggestions';
@@ -11,6 +11,7 @@ import { useBrowseFilter } from '@/app/browse/useBrowseFilter';
 import type { TabParamList } from '@/app/navigation/routes';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { useRecentSearches } from '@/hooks/useRecentSearches';
 import { toSearchQuery } from '@/lib/listingFilter';
 
@@ -45,17 +46,7 @@ export function BrowseScreen({ navigation, route }: BottomTabScreenProps<TabPara
 
   // Browse is the first screen, so Android Back would otherwise close the app.
   const canCancelSearch = useIsFocused() && (isSearching || searchText !== '');
-  const cancelSearch = useEffectEvent(() => submitSearch(''));
-  useEffect(() => {
-    if (!canCancelSearch) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      cancelSearch();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [canCancelSearch]);
+  useAndroidBack(() => submitSearch(''), canCancelSearch);
 
   return (
     <Screen edges={[]} statusBarStyle="light">

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
+import { simulateAndroidBack } from '@/dev/testing/androidBack';
 import { buildListing } from '@/dev/testing/builders';
 import { findCard, getCardTitles } from '@/dev/testing/listingGrid';
 import { pressButton, pressControl } from '@/dev/testing/pressControl';
@@ -95,12 +95,12 @@ describe('search', () => {
   });
 
   it('cancels on Android Back', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderBrowse();
+    const pressBack = simulateAndroidBack();
     await submitSearch('organic');
     await waitFor(() => expect(getCardTitles()).toEqual(['Organic Chemistry']));
 
-    await act(async () => addListener.mock.lastCall?.[1]());
+    await pressBack();
 
     expect(getSearchField()).toHaveDisplayValue('');
     expect(await findCard('Calculus')).toBeOnTheScreen();

@@ -7,8 +7,8 @@ import { MeetupForm } from '@/app/chat/MeetupForm';
 import { ReserveChip } from '@/app/chat/ReserveChip';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Chip } from '@/components/ui/Chip';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
@@ -78,9 +78,21 @@ export function ConversationFooter({
         ))}
       </ScrollView>
       <Composer conversationId={conversation.id} onSend={onSend} />
-      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Suggest meetup">
-        <MeetupForm campusSpots={campusSpots} onSubmit={sendMeetup} />
-      </Sheet>
+      {isSheetOpen && (
+        <FormSheet
+          title="Suggest meetup"
+          discardTitle="Discard this suggestion?"
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {({ setHasUnsavedText }) => (
+            <MeetupForm
+              campusSpots={campusSpots}
+              onUnsavedTextChange={setHasUnsavedText}
+              onSubmit={sendMeetup}
+            />
+          )}
+        </FormSheet>
+      )}
     </BottomBar>
   );
 }

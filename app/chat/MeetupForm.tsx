@@ -11,10 +11,11 @@ import { toSingleLine } from '@/lib/validation/text';
 
 interface MeetupFormProps {
   campusSpots: string[];
+  onUnsavedTextChange(hasUnsavedText: boolean): void;
   onSubmit(content: MessageContent): void;
 }
 
-export function MeetupForm({ campusSpots, onSubmit }: MeetupFormProps) {
+export function MeetupForm({ campusSpots, onUnsavedTextChange, onSubmit }: MeetupFormProps) {
   const [initialValues] = useState(() => ({
     meetupSpot: campusSpots[0] ?? '',
     meetupAt: getDefaultMeetupTime(new Date()),
@@ -31,13 +32,18 @@ export function MeetupForm({ campusSpots, onSubmit }: MeetupFormProps) {
       }),
   });
 
+  function changeSpot(spot: string) {
+    void setFieldValue('meetupSpot', spot);
+    onUnsavedTextChange(spot.trim() !== '' && !campusSpots.includes(spot));
+  }
+
   return (
     <>
       <MeetupSpotField
         campusSpots={campusSpots}
         value={values.meetupSpot}
         error={errors.meetupSpot}
-        onChange={(spot) => setFieldValue('meetupSpot', spot)}
+        onChange={changeSpot}
       />
       <MeetupTimeFields
         value={values.meetupAt}

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { startOfToday } from 'date-fns/startOfToday';
 
+import { fillFields } from '@/dev/testing/accountActions';
+import { simulateAndroidBack } from '@/dev/testing/androidBack';
 import { buildListing, SELLER, VIEWER } from '@/dev/testing/builders';
 import { pressButton, pressControl } from '@/dev/testing/pressControl';
 import { openConversation, renderConversation } from '@/dev/testing/renderConversation';
@@ -29,6 +31,18 @@ describe('suggesting', () => {
 
     expect(await screen.findByText('Waiting for Maya O. to answer')).toBeOnTheScreen();
     expect(data.messages).toMatchObject([PROPOSAL]);
+  });
+
+  it('asks before a typed spot is lost', async () => {
+    await renderConversation();
+    const pressBack = simulateAndroidBack();
+    await pressButton('Suggest meetup');
+    await fillFields({ 'Another spot': 'North Quad' });
+
+    await pressBack();
+    await pressButton('Keep writing');
+
+    expect(screen.getByLabelText('Another spot')).toHaveDisplayValue('North Quad');
   });
 
   it('queues a typed spot and a picked date while offline', async () => {

@@ -3,7 +3,7 @@ import { object } from 'yup';
 
 import { DisplayNameField } from '@/components/DisplayNameField';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useToast } from '@/components/ui/useToast';
 import { useUpdateMe } from '@/hooks/useMe';
 import { getErrorMessage } from '@/lib/api/errorMessages';
@@ -19,14 +19,23 @@ interface EditNameSheetProps {
 }
 
 export function EditNameSheet({ isOpen, ...formProps }: EditNameSheetProps) {
+  if (!isOpen) {
+    return null;
+  }
   return (
-    <Sheet isOpen={isOpen} title="Edit your name" onClose={formProps.onClose}>
-      <NameForm {...formProps} />
-    </Sheet>
+    <FormSheet title="Edit your name" discardTitle="Discard this name?" onClose={formProps.onClose}>
+      {({ setHasUnsavedText }) => (
+        <NameForm {...formProps} onUnsavedTextChange={setHasUnsavedText} />
+      )}
+    </FormSheet>
   );
 }
 
-function NameForm({ displayName, onClose }: Omit<EditNameSheetProps, 'isOpen'>) {
+interface NameFormProps extends Omit<EditNameSheetProps, 'isOpen'> {
+  onUnsavedTextChange(hasUnsavedText: boolean): void;
+}
+
+function NameForm({ displayName, onUnsavedTextChange, onClose }: NameFormProps) {
   const { showToast } = useToast();
   const updateMe = useUpdateMe();
   const form = useFormik({
@@ -48,6 +57,7 @@ function NameForm({ displayName, onClose }: Omit<EditNameSheetProps, 'isOpen'>) 
       <DisplayNameField
         hint="Shown on your listings and in your conversations."
         returnKeyType="done"
+        onChangeText={(text) => onUnsavedTextChange(text !== displayName)}
         onSubmitEditing={form.submitForm}
       />
       <Button label="Save" isLoading={form.isSubmitting} onPress={form.submitForm} />

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { fillFields } from '@/dev/testing/accountActions';
+import { simulateAndroidBack } from '@/dev/testing/androidBack';
 import { buildListing, buildUser, VIEWER } from '@/dev/testing/builders';
 import { pressButton } from '@/dev/testing/pressControl';
 import { createTestApp } from '@/dev/testing/renderApp';
@@ -38,6 +39,18 @@ describe('the display name', () => {
     await submitName(' Alexandra ');
 
     expect(await screen.findByRole('heading', { name: 'Alexandra' })).toBeVisible();
+  });
+
+  test('is discarded only after a question', async () => {
+    await openProfile();
+    const pressBack = simulateAndroidBack();
+    await pressButton('Edit name');
+    await fillFields({ 'Display name': 'Alexandra' });
+
+    await pressBack();
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('heading', { name: 'Alex R.' })).toBeVisible();
   });
 
   test('needs two characters', async () => {

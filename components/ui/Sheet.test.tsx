@@ -1,6 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { UiProvider } from '@/components/ui/UiProvider';
 import { ServicesContext } from '@/context/ServicesContext';
+import { simulateAndroidBack } from '@/dev/testing/androidBack';
 
 const services = { SheetTextInput: (props) => <TextInput {...props} testID="sheet-input" /> };
 
@@ -36,7 +37,6 @@ function pressButton(name) {
 }
 
 beforeEach(() => {
-  jest.spyOn(BackHandler, 'addEventListener');
   render(
     <ServicesContext value={services}>
       <UiProvider>
@@ -63,11 +63,11 @@ test('exposes the screen again after closing', () => {
   expect(screen.getByRole('button', { name: 'More' })).toBeOnTheScreen();
 });
 
-test('closes on Android Back', () => {
+test('closes on Android Back', async () => {
+  const pressBack = simulateAndroidBack();
   pressButton('More');
-  const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
 
-  act(() => void handleBackPress());
+  await pressBack();
 
   expect(screen.queryByRole('heading')).not.toBeOnTheScreen();
 });

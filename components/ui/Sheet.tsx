@@ -5,13 +5,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { SheetBackdrop } from '@/components/ui/SheetBackdrop';
 import { IsInSheetContext, RegisterSheetContext } from '@/components/ui/SheetContexts';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { durations, radii, spacing } from '@/constants/theme';
 import { useRequiredContext } from '@/context/useRequiredContext';
 
@@ -74,13 +75,7 @@ function OpenSheet({
 
   useEffect(() => registerSheet(), [registerSheet]);
   useEffect(() => navigation?.addListener('blur', requestClose), [navigation, requestClose]);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
+  useAndroidBack(requestClose);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
