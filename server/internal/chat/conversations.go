@@ -19,7 +19,7 @@ func buildConversationQuery(filter string) string {
 	return `
 		SELECT c.id, c.listing_id, c.buyer_id, c.seller_id, c.last_message_at, c.last_message_preview,
 			c.last_message_sender_id, c.last_sequence, c.unread_buyer, c.unread_seller, c.other_read_sequence,
-			l.title, l.price_dollars, l.course_codes, l.status, l.photo_keys[1],
+			l.title, l.price_dollars, array_to_string(l.course_codes, ','), l.status, l.photo_keys[1],
 			l.reserved_for_id IS NOT DISTINCT FROM c.buyer_id, l.closed_at,
 			other.id, other.display_name, other.created_at, other.status,
 			meetup.id, meetup.meetup_spot, meetup.meetup_at
@@ -92,7 +92,7 @@ func (s *Service) scanConversation(rows *sql.Rows, c *apitypes.Conversation) err
 	)
 	err := rows.Scan(&c.ID, &c.ListingID, &c.BuyerID, &c.SellerID, &c.LastMessageAt, &c.LastMessagePreview,
 		&c.LastMessageSenderID, &c.LastSequence, &c.UnreadBuyer, &c.UnreadSeller, &c.OtherLastReadSequence,
-		&c.Listing.Title, &c.Listing.PriceDollars, (*database.TextArray)(&c.Listing.CourseCodes), &c.Listing.Status,
+		&c.Listing.Title, &c.Listing.PriceDollars, (*database.CommaList)(&c.Listing.CourseCodes), &c.Listing.Status,
 		&c.Listing.PhotoKey, &c.Listing.IsReservedForBuyer, &state.listingClosedAt,
 		&c.OtherUser.ID, &c.OtherUser.DisplayName, &c.OtherUser.CreatedAt, &state.otherStatus,
 		&meetupID, &meetupSpot, &meetupAt)

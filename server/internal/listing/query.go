@@ -17,8 +17,9 @@ const (
 
 	joinSeller     = ` JOIN users u ON u.id = l.seller_id `
 	listingColumns = `
-		l.id, l.seller_id, u.display_name, u.created_at, l.title, l.authors, l.edition, l.isbn, l.course_codes,
-		l.condition, l.access_code, l.price_dollars, l.previous_price_dollars, l.notes, l.photo_keys, l.status,
+		l.id, l.seller_id, u.display_name, u.created_at, l.title, l.authors, l.edition, l.isbn,
+		array_to_string(l.course_codes, ','), l.condition, l.access_code, l.price_dollars, l.previous_price_dollars,
+		l.notes, array_to_string(l.photo_keys, ','), l.status,
 		l.id IN (SELECT listing_id FROM saved_listings WHERE user_id = @viewer), l.created_at, l.updated_at, l.closed_at`
 )
 
@@ -29,9 +30,9 @@ type arguments = map[string]any
 func listDestinations(listing *apitypes.Listing) []any {
 	return []any{
 		&listing.ID, &listing.SellerID, &listing.Seller.DisplayName, &listing.Seller.CreatedAt,
-		&listing.Title, &listing.Authors, &listing.Edition, &listing.ISBN, (*database.TextArray)(&listing.CourseCodes),
+		&listing.Title, &listing.Authors, &listing.Edition, &listing.ISBN, (*database.CommaList)(&listing.CourseCodes),
 		&listing.Condition, &listing.AccessCode, &listing.PriceDollars, &listing.PreviousPriceDollars, &listing.Notes,
-		(*database.TextArray)(&listing.PhotoKeys), &listing.Status,
+		(*database.CommaList)(&listing.PhotoKeys), &listing.Status,
 		&listing.IsSaved, &listing.CreatedAt, &listing.UpdatedAt, &listing.ClosedAt,
 	}
 }
