@@ -6,6 +6,8 @@ import { expect, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
+const ROOT_BACKGROUNDS = { light: 'rgb(250, 253, 247)', dark: 'rgb(13, 26, 18)' };
+
 /** The last variant is the state in which the test continues. */
 const VARIANTS = [
   { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
@@ -23,9 +25,7 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await page.mouse.move(0, 0);
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    // A render before the next frame, such as one after a resize, can lose the scheme's change event.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await setColorScheme(page, colorScheme);
     await page.setViewportSize(viewport);
     const image = options.isAnimated ? await page.screenshot() : await takeStableScreenshot(page);
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.${suffix}.png`), image);
@@ -33,6 +33,21 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
       expect.soft(await listAxeFindings(page), `axe findings in ${name}.${suffix}`).toEqual([]);
     }
   }
+}
+
+/** A render that reads the media query before the next frame loses its change event, so it repeats. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  const oppositeScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  await expect(async () => {
+    for (const scheme of [oppositeScheme, colorScheme] as const) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    const appRoot = page.locator('#root [style*="background-color"]').first();
+    await expect(appRoot).toHaveCSS('background-color', ROOT_BACKGROUNDS[colorScheme], {
+      timeout: 2000,
+    });
+  }).toPass({ timeout: 20_000 });
 }
 
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
