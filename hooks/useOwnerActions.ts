@@ -16,9 +16,16 @@ interface OwnerAction {
   onPress(): void;
 }
 
+type OwnedListing = Pick<Listing, 'id' | 'title' | 'status'>;
+
+interface OwnerActionCallbacks {
+  onSold?(): void;
+  onDeleted?(): void;
+}
+
 interface Confirmation {
   kind: keyof typeof DIALOGS;
-  listing: Listing;
+  listing: OwnedListing;
   error?: string;
 }
 
@@ -38,7 +45,7 @@ const DIALOGS = {
 export type OwnerActions = ReturnType<typeof useOwnerActions>;
 
 /** Render `<ConfirmDialog {...confirmDialogProps} />` beside the controls of `getActions`. */
-export function useOwnerActions({ onDeleted }: { onDeleted?(): void } = {}) {
+export function useOwnerActions({ onSold, onDeleted }: OwnerActionCallbacks = {}) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
@@ -52,7 +59,7 @@ export function useOwnerActions({ onDeleted }: { onDeleted?(): void } = {}) {
     showToast(message);
   }
 
-  function toggleReserved({ id: listingId, status }: Listing) {
+  function toggleReserved({ id: listingId, status }: OwnedListing) {
     const isReserving = status === 'active';
     update
       .mutateAsync({ listingId, patch: { status: isReserving ? 'reserved' : 'active' } })
@@ -65,6 +72,7 @@ export function useOwnerActions({ onDeleted }: { onDeleted?(): void } = {}) {
       if (kind === 'sell') {
         await update.mutateAsync({ listingId: listing.id, patch: { status: 'sold' } });
         reportSuccess('Marked sold');
+        onSold?.();
       } else {
         await deletion.mutateAsync(listing.id);
         reportSuccess('Listing deleted');
@@ -75,7 +83,7 @@ export function useOwnerActions({ onDeleted }: { onDeleted?(): void } = {}) {
     }
   }
 
-  function getActions(listing: Listing) {
+  function getActions(listing: OwnedListing) {
     return {
       edit: {
         label: 'Edit',

@@ -136,7 +136,7 @@ describe('closing the sale', () => {
     const { getPatches } = await renderAsSeller(pastMeetup);
 
     await pressButton('Mark sold');
-    await pressButton('Yes, it sold');
+    await pressButton('Mark sold');
 
     await screen.findByRole('button', { name: /^View listing.*Sold$/ });
     expect(screen.queryByText('Did the book sell?')).not.toBeOnTheScreen();

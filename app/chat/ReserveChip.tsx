@@ -1,4 +1,4 @@
-import { useConversationListingUpdate } from '@/app/chat/useConversationListingUpdate';
+import { useReservation } from '@/app/chat/useReservation';
 import { Chip } from '@/components/ui/Chip';
 import { playHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/useToast';
@@ -6,7 +6,7 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 import type { Conversation } from '@/lib/api/types';
 
 export function ReserveChip({ conversation }: { conversation: Conversation }) {
-  const { updateStatus, isPending } = useConversationListingUpdate(conversation);
+  const { updateStatus, isPending } = useReservation(conversation);
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
   const name = conversation.otherUser.displayName;

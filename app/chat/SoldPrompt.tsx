@@ -1,22 +1,19 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useConversationListingUpdate } from '@/app/chat/useConversationListingUpdate';
 import { useSoldPromptDismissal } from '@/app/chat/useSoldPromptDismissal';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
-import { playHaptic } from '@/components/ui/haptics';
 import { InlineAction } from '@/components/ui/InlineAction';
 import { Text } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/useToast';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/context/AccountContext';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
-import { getErrorMessage } from '@/lib/api/errorMessages';
+import { useOwnerActions } from '@/hooks/useOwnerActions';
 import type { Conversation } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
+import { updateConversation } from '@/services/chat/conversationCache';
 
 /** Asks the seller, once the accepted meetup's time has passed, whether the book sold. */
 export function SoldPrompt({ conversation }: { conversation: Conversation }) {
@@ -38,26 +35,21 @@ interface SoldQuestionProps {
 function SoldQuestion({ conversation, meetupMessageId }: SoldQuestionProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const { showToast } = useToast();
-  const { updateStatus, isPending } = useConversationListingUpdate(conversation);
+  const { queryClient } = useAccount();
   const { isDismissed, dismissPrompt } = useSoldPromptDismissal(meetupMessageId);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [error, setError] = useState<string>();
+  const { getActions, confirmDialogProps } = useOwnerActions({
+    onSold: () =>
+      updateConversation(queryClient, conversation.id, (cached) => ({
+        ...cached,
+        listing: { ...cached.listing, status: 'sold', isReservedForBuyer: false },
+      })),
+  });
 
   if (isDismissed) {
     return null;
   }
 
-  async function markSold() {
-    setError(undefined);
-    try {
-      await updateStatus('sold');
-      playHaptic('success');
-      showToast('Marked as sold');
-    } catch (cause) {
-      setError(getErrorMessage(cause));
-    }
-  }
+  const { sell } = getActions({ ...conversation.listing, id: conversation.listingId });
 
   return (
     <View style={styles.prompt}>
@@ -70,17 +62,8 @@ function SoldQuestion({ conversation, meetupMessageId }: SoldQuestionProps) {
         Did the book sell?
       </Text>
       <InlineAction label="Not yet" color="onTint" onPress={dismissPrompt} />
-      <Button size="small" label="Mark sold" onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Mark as sold?"
-        message="We’ll take it off Browse and tell everyone who asked about it. You can’t undo this."
-        confirmLabel="Yes, it sold"
-        isLoading={isPending}
-        error={error}
-        onConfirm={markSold}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <Button size="small" label={sell.label} onPress={sell.onPress} />
+      <ConfirmDialog {...confirmDialogProps} />
     </View>
   );
 }

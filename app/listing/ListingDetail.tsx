@@ -16,7 +16,6 @@ import { PANEL_OVERLAP, usePhotoSize } from '@/app/listing/photoLayout';
 import { SellerRow } from '@/app/listing/SellerRow';
 import { StatusBarScrim } from '@/app/listing/StatusBarScrim';
 import { StatusNotice } from '@/app/listing/StatusNotice';
-import type { OwnerActions } from '@/app/listing/useOwnerActions';
 import { useShareListing } from '@/app/listing/useShareListing';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
@@ -24,6 +23,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/context/AccountContext';
+import type { OwnerActions } from '@/hooks/useOwnerActions';
 import type { Listing } from '@/lib/api/types';
 
 interface ListingDetailProps {

@@ -1,6 +1,5 @@
 import { ListingDetail } from '@/app/listing/ListingDetail';
 import { ListingSkeleton } from '@/app/listing/ListingSkeleton';
-import { useOwnerActions } from '@/app/listing/useOwnerActions';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryFallback } from '@/components/QueryFallback';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -9,6 +8,7 @@ import { FullHeightScrollView } from '@/components/ui/FullHeightScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useListing } from '@/hooks/useListing';
+import { useOwnerActions } from '@/hooks/useOwnerActions';
 import { hasErrorCode } from '@/lib/api/ApiError';
 
 export function ListingScreen({ navigation, route }: ScreenProps<'Listing'>) {

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListingRow } from '@/app/listing/ListingRow';
 import { buildRows, formatSubtitle, type MyListingRow } from '@/app/listing/myListingRows';
-import { useOwnerActions } from '@/app/listing/useOwnerActions';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { useMyListings } from '@/hooks/useMyListings';
+import { useOwnerActions } from '@/hooks/useOwnerActions';
 import type { Listing } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { OwnerActions } from '@/app/listing/useOwnerActions';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
+import type { OwnerActions } from '@/hooks/useOwnerActions';
 import type { Listing } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
 

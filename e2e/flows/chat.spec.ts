@@ -10,6 +10,7 @@ import {
 } from '@/e2e/support/chat';
 import { runSql } from '@/e2e/support/devServer';
 import { expect, openTab, restartApp, test } from '@/e2e/support/fixtures';
+import { pressDialogButton } from '@/e2e/support/listingPage';
 import { setServerReachable } from '@/e2e/support/network';
 import { sendMessage, signInStudent } from '@/e2e/support/students';
 
@@ -151,7 +152,7 @@ test('the seller reserves the book and marks it sold after the meetup', async ({
   await sellerPage.getByRole('button', { name: 'Reserve for Alex R.' }).click();
   await expect(buyerPage.getByText('$40 · Reserved for you')).toBeVisible();
   await sellerPage.getByRole('button', { name: 'Mark sold' }).click();
-  await sellerPage.getByRole('button', { name: 'Yes, it sold' }).click();
+  await pressDialogButton(sellerPage, 'Mark as sold?', 'Mark sold');
 
   await expect(getHistoryText(buyerPage, /was sold/)).toBeVisible();
   await expect(buyerPage.getByRole('button', { name: /^View listing.*Sold$/ })).toBeVisible();
