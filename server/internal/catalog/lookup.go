@@ -17,13 +17,12 @@ import (
 	"dogear/server/internal/coursecode"
 	"dogear/server/internal/database"
 	"dogear/server/internal/isbn"
+	"dogear/server/internal/listing"
 	"dogear/server/internal/text"
 )
 
 // minPriceGuideCopyCount is the fewest copies whose prices say something about the book.
 const minPriceGuideCopyCount = 3
-
-const isVisibleListing = `l.seller_id NOT IN (SELECT * FROM get_hidden_seller_ids(@viewer))`
 
 var coursePrefixPattern = regexp.MustCompile(`^([A-Za-z]{0,4}) ?([0-9]{0,3})$`)
 
@@ -48,7 +47,7 @@ func (s *Service) GetBook(ctx context.Context, viewerID uuid.UUID, input string)
 	err := s.db.WithContext(ctx).Raw(`
 		WITH copies AS (
 			SELECT title, authors, edition, course_codes, price_dollars, status, created_at FROM listings l
-			WHERE isbn13 = @isbn AND status <> 'removed' AND `+isVisibleListing+`
+			WHERE isbn13 = @isbn AND status <> 'removed' AND `+listing.VisibleCondition+`
 		), entries AS (
 			SELECT *, row_number() OVER (ORDER BY is_required IS NOT TRUE, course_code) AS rank
 			FROM catalog_books WHERE isbn13 = @isbn
@@ -89,7 +88,7 @@ func (s *Service) ListCourseBooks(ctx context.Context, viewerID uuid.UUID, input
 		SELECT book.isbn13 AS isbn, book.title, book.authors, book.edition, book.is_required, copies.*
 		FROM catalog_books book, LATERAL (
 			SELECT count(*) AS copy_count, min(l.price_dollars) AS lowest_price_dollars FROM listings l
-			WHERE l.isbn13 = book.isbn13 AND l.status IN ('active', 'reserved') AND `+isVisibleListing+`) copies
+			WHERE l.isbn13 = book.isbn13 AND `+listing.OpenCondition+` AND `+listing.VisibleCondition+`) copies
 		WHERE book.course_code = @course
 		ORDER BY book.is_required IS NOT TRUE, book.title, book.isbn13`,
 		map[string]any{"viewer": viewerID, "course": code}).Scan(&books).Error
@@ -117,7 +116,7 @@ func (s *Service) SuggestCourses(ctx context.Context, viewerID uuid.UUID, input 
 		)
 		(SELECT course_code FROM listed WHERE course_code < @end AND (
 			SELECT true FROM listing_courses c JOIN listings l ON l.id = c.listing_id
-			WHERE c.course_code = listed.course_code AND `+isVisibleListing+` LIMIT 1) LIMIT 8)
+			WHERE c.course_code = listed.course_code AND `+listing.VisibleCondition+` LIMIT 1) LIMIT 8)
 		UNION
 		(SELECT DISTINCT course_code FROM catalog_books
 			WHERE course_code >= @prefix AND course_code < @end ORDER BY course_code LIMIT 8)

@@ -48,7 +48,7 @@ func (s *Service) Create(ctx context.Context, sellerID uuid.UUID, request apityp
 		var openCount int
 		err := tx.Raw(`
 			SELECT (SELECT id FROM listings WHERE seller_id = @seller AND client_id = @client),
-				(SELECT count(*) FROM listings l WHERE seller_id = @seller AND `+isOpen+`)`,
+				(SELECT count(*) FROM listings l WHERE seller_id = @seller AND `+OpenCondition+`)`,
 			arguments{"seller": sellerID, "client": listing.ClientID}).Row().Scan(&existingID, &openCount)
 		switch {
 		case err != nil:

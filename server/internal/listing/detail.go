@@ -20,11 +20,11 @@ const detailStatement = `
 		ARRAY(SELECT course_code FROM catalog_books WHERE isbn13 = l.isbn13),
 		` + ownerColumns + `
 	FROM listings l` + joinSeller + joinReservedBuyer + `
-	WHERE l.id = @listing AND ` + isVisible
+	WHERE l.id = @listing AND ` + VisibleCondition
 
 const otherCopiesStatement = `
 	SELECT ` + listingColumns + ` FROM listings l` + joinSeller + `
-	WHERE l.isbn13 = @isbn AND l.id <> @listing AND ` + isOpen + ` AND ` + isVisible + `
+	WHERE l.isbn13 = @isbn AND l.id <> @listing AND ` + OpenCondition + ` AND ` + VisibleCondition + `
 	ORDER BY l.price_dollars, l.created_at DESC, l.id LIMIT 10`
 
 type detailColumns struct {

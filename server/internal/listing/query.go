@@ -11,9 +11,10 @@ import (
 
 // SQL fragments. They name the listing l and its seller u, and take the argument @viewer.
 const (
-	// isOpen is a literal because bound statuses would not match the partial indexes.
-	isOpen    = `l.status IN ('active', 'reserved')`
-	isVisible = `l.seller_id NOT IN (SELECT * FROM get_hidden_seller_ids(@viewer))`
+	// OpenCondition selects listings for sale. Bound statuses would not match the partial indexes.
+	OpenCondition = `l.status IN ('active', 'reserved')`
+	// VisibleCondition leaves out the listings of sellers who are hidden from @viewer.
+	VisibleCondition = `l.seller_id NOT IN (SELECT * FROM get_hidden_seller_ids(@viewer))`
 
 	joinSeller     = ` JOIN users u ON u.id = l.seller_id `
 	listingColumns = `

@@ -28,7 +28,7 @@ func (s *Service) Save(ctx context.Context, userID, listingID uuid.UUID) error {
 	err := s.db.WithContext(ctx).Raw(`
 		WITH target AS (
 			SELECT id, seller_id FROM listings l
-			WHERE id = @listing AND status <> 'removed' AND `+isVisible+` FOR SHARE
+			WHERE id = @listing AND status <> 'removed' AND `+VisibleCondition+` FOR SHARE
 		), inserted AS (
 			INSERT INTO saved_listings (user_id, listing_id, created_at)
 			SELECT @viewer, id, @now FROM target WHERE seller_id <> @viewer
@@ -67,7 +67,7 @@ func (s *Service) ListSaved(ctx context.Context, userID uuid.UUID, cursorParamet
 	rows, err := queryRows(s.db.WithContext(ctx), fmt.Sprintf(`
 		SELECT `+listingColumns+`, saved.created_at
 		FROM saved_listings saved JOIN listings l ON l.id = saved.listing_id`+joinSeller+`
-		WHERE saved.user_id = @viewer AND `+isVisible+` %s
+		WHERE saved.user_id = @viewer AND `+VisibleCondition+` %s
 		ORDER BY saved.created_at DESC, saved.listing_id DESC LIMIT %d`, keysetCondition, pageSize+1),
 		values, func(savedAt *time.Time) []any { return []any{savedAt} })
 	if err != nil {

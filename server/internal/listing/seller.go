@@ -50,7 +50,7 @@ func (s *Service) ListOwn(ctx context.Context, sellerID uuid.UUID, cursorParamet
 		return apitypes.MyListingPage{}, err
 	}
 	values := arguments{"viewer": sellerID}
-	source := `SELECT * FROM listings l WHERE seller_id = @viewer AND ` + isOpen + ` UNION ALL ` + buildSoldPage("")
+	source := `SELECT * FROM listings l WHERE seller_id = @viewer AND ` + OpenCondition + ` UNION ALL ` + buildSoldPage("")
 	if after != nil {
 		values["time"], values["id"] = after.Time, after.ID
 		source = buildSoldPage(`AND (closed_at, id) < (@time, @id)`)

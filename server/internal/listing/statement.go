@@ -67,7 +67,7 @@ func (f *filter) buildOrderedScan(match *textMatch) string {
 		source = `listing_courses c JOIN listings l ON l.id = c.listing_id AND c.course_code = (SELECT CAST(@course AS text))`
 		sortKeys = f.listSortKeys("c", "listing_id")
 	}
-	conditions := f.buildConditions(sortKeys) + ` AND ` + isVisible
+	conditions := f.buildConditions(sortKeys) + ` AND ` + VisibleCondition
 	if match != nil {
 		conditions += ` AND ` + match.rowCondition
 	}
@@ -88,7 +88,7 @@ func (f *filter) buildSearch(match textMatch) string {
 	isCommon := fmt.Sprintf(`EXISTS (%s OFFSET %d)`, selectMatchesAmongFirst(sampleSize), minSampleMatchCount-1)
 	// The planner keeps a subquery's order only through its output columns, not through an expression.
 	outerOrderBy := buildOrderBy(append([]string{"l.first_sort_key"}, sortKeys[1:]...))
-	cutPage := fmt.Sprintf(`%s %s LIMIT %d`, isVisible, outerOrderBy, pageSize+1)
+	cutPage := fmt.Sprintf(`%s %s LIMIT %d`, VisibleCondition, outerOrderBy, pageSize+1)
 	return fmt.Sprintf(`
 		WITH scanned AS (%s AND %s AND %s),
 			indexed AS (SELECT l.id FROM (%s AND %s OFFSET 0) l WHERE %s)
@@ -98,7 +98,7 @@ func (f *filter) buildSearch(match textMatch) string {
 }
 
 func (f *filter) buildConditions(sortKeys []string) string {
-	conditions := []string{isOpen}
+	conditions := []string{OpenCondition}
 	if f.isbn13 != "" {
 		conditions = append(conditions, `l.isbn13 = @isbn`)
 	}

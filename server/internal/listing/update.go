@@ -70,8 +70,12 @@ func lockOwnListing(tx *gorm.DB, sellerID, listingID uuid.UUID) (Listing, error)
 	return listing, err
 }
 
+func isOpenStatus(status apitypes.ListingStatus) bool {
+	return status == apitypes.ListingStatusActive || status == apitypes.ListingStatusReserved
+}
+
 func checkSoldListingPatch(patch apitypes.ListingPatch) error {
-	if status := getValue(patch.Status); status == apitypes.ListingStatusActive || status == apitypes.ListingStatusReserved {
+	if isOpenStatus(getValue(patch.Status)) {
 		return errInvalidTransition
 	}
 	if !reflect.DeepEqual(patch, apitypes.ListingPatch{Status: patch.Status}) {
@@ -117,8 +121,7 @@ func saveChanges(tx *gorm.DB, stored, updated Listing) error {
 		return fmt.Errorf("update listing: %w", err)
 	}
 
-	isForSale := updated.Status == apitypes.ListingStatusActive || updated.Status == apitypes.ListingStatusReserved
-	if isPriceDrop && isForSale {
+	if isPriceDrop && isOpenStatus(updated.Status) {
 		if err := PriceDropped.Enqueue(tx, Payload{ListingID: updated.ID}); err != nil {
 			return err
 		}

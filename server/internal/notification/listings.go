@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"dogear/server/internal/listing"
 )
 
 // ListingRecipient is the payload of a push about one listing for one student.
@@ -27,19 +29,19 @@ func (s *Service) queryAudience(ctx context.Context, listingID uuid.UUID) *gorm.
 	return s.db.WithContext(ctx).Table("listings l").
 		Joins("JOIN users seller ON seller.id = l.seller_id AND seller.status = 'active'").
 		Joins("JOIN users recipient ON recipient.id <> l.seller_id AND recipient.status = 'active'").
-		Where("l.id = ? AND l.status IN ('active', 'reserved')", listingID).
+		Where("l.id = ? AND "+listing.OpenCondition, listingID).
 		Where("recipient.id NOT IN (SELECT * FROM get_blocked_user_ids((SELECT seller_id FROM listings WHERE id = ?)))", listingID)
 }
 
 // findListing returns nil if userID has left audience since their job was enqueued.
 func findListing(audience *gorm.DB, userID uuid.UUID) (*announcedListing, error) {
-	var listing announcedListing
+	var found announcedListing
 	result := audience.Select("l.title, l.price_dollars, l.previous_price_dollars").
-		Where("recipient.id = ?", userID).Scan(&listing)
+		Where("recipient.id = ?", userID).Scan(&found)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return nil, result.Error
 	}
-	return &listing, nil
+	return &found, nil
 }
 
 func formatPrice(priceDollars int) string {
