@@ -1,5 +1,4 @@
-import { hasErrorCode } from '@/lib/api/ApiError';
-import { type ApiClient, readBody } from '@/lib/api/client';
+import { type ApiClient, readBody, readOptionalBody } from '@/lib/api/client';
 import type { Listing, Schemas } from '@/lib/api/types';
 import { isOpenStatus } from '@/lib/listingFormat';
 import { createListingPatch } from '@/lib/listingRequest';
@@ -14,9 +13,7 @@ export async function publishListing(
   request: Schemas['ListingRequest'],
   clientId: string,
 ): Promise<Listing | null> {
-  const listing = await readBody(api.POST('/listings', { body: { ...request, clientId } })).catch(
-    (error: unknown) => (hasErrorCode(error, 'not_found') ? null : Promise.reject(error)),
-  );
+  const listing = await readOptionalBody(api.POST('/listings', { body: { ...request, clientId } }));
   if (listing === null || !isOpenStatus(listing.status)) {
     return null;
   }

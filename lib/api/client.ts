@@ -1,6 +1,11 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { type ApiError, createUnreachableError, parseErrorBody } from '@/lib/api/ApiError';
+import {
+  type ApiError,
+  createUnreachableError,
+  hasErrorCode,
+  parseErrorBody,
+} from '@/lib/api/ApiError';
 import type { paths } from '@/lib/api/schema';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -45,6 +50,13 @@ export async function readBody<Body>(request: Promise<{ data?: Body }>): Promise
     throw new Error('The response has no body');
   }
   return data;
+}
+
+/** Like `readBody`, but resolves to null when the server answers `not_found`. */
+export function readOptionalBody<Body>(request: Promise<{ data?: Body }>): Promise<Body | null> {
+  return readBody(request).catch((error: unknown) =>
+    hasErrorCode(error, 'not_found') ? null : Promise.reject(error),
+  );
 }
 
 /** The timeout covers the body too: on a weak connection a reply can stall after its headers. */
